@@ -1,0 +1,42 @@
+import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query'
+
+import { EVENTS_KEY, getEventKey } from './events.js'
+import { useApiClient } from './session.jsx'
+
+/** @typedef {import('./generated-types').components['schemas']['Guest']} Guest */
+
+export const getGuestsKey = eventId => ['guests', eventId]
+
+/** @returns {import('@tanstack/react-query').UseQueryResult<Guest[]>} */
+export function useGuests (eventId) {
+  const client = useApiClient()
+
+  return useQuery({
+    queryKey: getGuestsKey(eventId),
+    queryFn: async ({ signal }) => (await client.get(`/events/${eventId}/guests`, { signal })).data.guests
+  })
+}
+
+export function useRemoveGuest (eventId) {
+  const client = useApiClient()
+  const queryClient = useQueryClient()
+
+  return useMutation({
+    mutationFn: guestId => client.delete(`/events/${eventId}/guests/${guestId}`),
+    onSuccess: () => {
+      for (const queryKey of [getGuestsKey(eventId), getEventKey(eventId), EVENTS_KEY, ['photos', eventId]]) {
+        queryClient.invalidateQueries({ queryKey })
+      }
+    }
+  })
+}
+
+/** The mutation takes a guest id and resolves to `{ url, expires_at }`. */
+export function useCreateRecoveryLink (eventId) {
+  const client = useApiClient()
+
+  return useMutation({
+    mutationFn: async guestId =>
+      (await client.post(`/events/${eventId}/guests/${guestId}/recovery-links`)).data
+  })
+}

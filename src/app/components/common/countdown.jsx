@@ -1,0 +1,40 @@
+import { useEffect, useEffectEvent, useState } from 'react'
+import { View } from 'react-native'
+
+import { useSession } from '#app/api/session.jsx'
+import { useRemainingTime } from '#app/hooks/use-remaining-time.js'
+import { formatCountdown, formatDuration } from '#shared/time-format.js'
+import { fontSizes } from '#shared/tokens.js'
+
+import { Text } from './text.jsx'
+
+// The advance of a Departure Mono glyph, as a fraction of the font size.
+const GLYPH_WIDTH_RATIO = 7 / 11
+
+/** Owns its timer, so that a tick re-renders nothing else. `clock` defaults to the host's. */
+export function Countdown ({ targetAt, clock, onZero, style }) {
+  const session = useSession()
+  const remainingMs = useRemainingTime({ targetAt, clock: clock ?? session.clock })
+  const [width, setWidth] = useState(Infinity)
+  const handleZero = useEffectEvent(() => onZero?.())
+  const isZero = remainingMs === 0
+
+  useEffect(() => {
+    if (isZero) handleZero()
+  }, [isZero, targetAt])
+
+  const text = formatCountdown(remainingMs)
+  const fitsLarge = text.length * fontSizes.numeralLarge * GLYPH_WIDTH_RATIO <= width
+
+  return (
+    <View
+      accessible
+      role='timer'
+      aria-label={formatDuration(remainingMs)}
+      onLayout={event => setWidth(event.nativeEvent.layout.width)}
+      style={style}
+    >
+      <Text variant={fitsLarge ? 'numeralLarge' : 'numeral'} allowFontScaling={false}>{text}</Text>
+    </View>
+  )
+}

@@ -1,0 +1,88 @@
+import { useState } from 'react'
+import { TextInput, View } from 'react-native'
+
+import { createThemedStyles, useColors } from '#app/styles/theme.jsx'
+import { fontFamilies, fontSizes, sizes, spacing } from '#shared/tokens.js'
+
+import { Icon } from './icon.jsx'
+import { Text } from './text.jsx'
+
+export function FieldError ({ message }) {
+  const styles = useStyles()
+  if (!message) return null
+
+  return (
+    <View style={styles.error}>
+      <Icon name='alert-circle-outline' size={18} color='error' />
+      <Text role='alert' variant='secondary' color='error' style={styles.errorText}>{message}</Text>
+    </View>
+  )
+}
+
+/** A label above any control, with the control's error or hint below it. */
+export function Field ({ label, error, hint, style, children }) {
+  const styles = useStyles()
+
+  return (
+    <View style={[styles.field, style]}>
+      {label && <Text variant='label'>{label}</Text>}
+      {children}
+      <FieldError message={error} />
+      {hint && !error && <Text variant='secondary'>{hint}</Text>}
+    </View>
+  )
+}
+
+export function TextField ({ label, error, hint, style, inputStyle, onBlur, onFocus, ...props }) {
+  const styles = useStyles()
+  const colors = useColors()
+  const [isFocused, setIsFocused] = useState(false)
+
+  function handleFocus (event) {
+    setIsFocused(true)
+    onFocus?.(event)
+  }
+
+  function handleBlur (event) {
+    setIsFocused(false)
+    onBlur?.(event)
+  }
+
+  return (
+    <Field label={label} error={error} hint={hint} style={style}>
+      <TextInput
+        aria-label={label}
+        maxFontSizeMultiplier={2}
+        placeholderTextColor={colors.textSecondary}
+        selectionColor={colors.accent}
+        onFocus={handleFocus}
+        onBlur={handleBlur}
+        style={[styles.input, isFocused && styles.focused, error && styles.invalid, inputStyle]}
+        {...props}
+      />
+    </Field>
+  )
+}
+
+const useStyles = createThemedStyles(colors => ({
+  field: { gap: spacing.sm },
+  input: {
+    minHeight: 54,
+    paddingHorizontal: spacing.md,
+    borderWidth: sizes.border,
+    borderColor: colors.text,
+    backgroundColor: colors.backgroundElevated,
+    color: colors.text,
+    fontFamily: fontFamilies.text,
+    fontSize: fontSizes.title
+  },
+  focused: {
+    borderColor: colors.accent,
+    outlineColor: colors.accent,
+    outlineStyle: 'solid',
+    outlineWidth: sizes.border
+  },
+  invalid: { borderColor: colors.error, outlineColor: colors.error },
+  error: { flexDirection: 'row', gap: spacing.sm },
+  errorText: { flex: 1 }
+}))

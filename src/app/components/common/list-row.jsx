@@ -1,0 +1,38 @@
+import { View } from 'react-native'
+
+import { createThemedStyles } from '#app/styles/theme.jsx'
+import { sizes, spacing } from '#shared/tokens.js'
+
+import { Icon } from './icon.jsx'
+import { Text } from './text.jsx'
+import { Touchable } from './touchable.jsx'
+
+/** A row of a menu or settings list. */
+export function ListRow ({
+  icon, title, description, color = 'text', trailingIcon = 'chevron-right', isLast, ...props
+}) {
+  const styles = useStyles()
+
+  return (
+    <Touchable style={[styles.row, !isLast && styles.divider]} {...props}>
+      {icon && <Icon name={icon} color={color} />}
+      <View style={styles.text}>
+        <Text color={color}>{title}</Text>
+        {description && <Text variant='secondary'>{description}</Text>}
+      </View>
+      {trailingIcon && <Icon name={trailingIcon} size={20} color='textSecondary' />}
+    </Touchable>
+  )
+}
+
+const useStyles = createThemedStyles(colors => ({
+  row: {
+    minHeight: 54,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingVertical: spacing.md
+  },
+  divider: { borderBottomWidth: sizes.border, borderColor: colors.divider },
+  text: { flex: 1 }
+}))

@@ -1,0 +1,106 @@
+import { BottomSheetBackdrop, BottomSheetModal, BottomSheetScrollView } from '@gorhom/bottom-sheet'
+import { useCallback, useEffect, useRef, useState } from 'react'
+import { Keyboard, StyleSheet, View } from 'react-native'
+import { useKeyboardState } from 'react-native-keyboard-controller'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+
+import { useBackHandler } from '#app/hooks/use-back-handler.js'
+import { colors, durationsMs, spacing } from '#shared/tokens.js'
+
+import { Text } from './text.jsx'
+
+const ANIMATION_CONFIG = { duration: durationsMs.geometry }
+
+/**
+ * A bottom sheet as tall as its content. The content is mounted only while the sheet shows, in a
+ * portal above the screens, so it is light and has no route parameters.
+ */
+export function Sheet ({ isOpen, ...props }) {
+  const [isMounted, setIsMounted] = useState(isOpen)
+  if (isOpen && !isMounted) setIsMounted(true)
+
+  return isMounted && <PresentedSheet isOpen={isOpen} onHidden={() => setIsMounted(false)} {...props} />
+}
+
+function PresentedSheet ({ isOpen, title, isDismissible = true, onClose, onHidden, children }) {
+  const modalRef = useRef(null)
+  const insets = useSafeAreaInsets()
+  const keyboardHeight = useKeyboardState(state => (state.isVisible ? state.height : 0))
+
+  useEffect(() => {
+    Keyboard.dismiss()
+    if (isOpen) modalRef.current.present()
+    else modalRef.current.dismiss()
+  }, [isOpen])
+
+  useBackHandler(() => isDismissible && onClose(), { enabled: isOpen })
+
+  const renderBackdrop = useCallback(props => (
+    <BottomSheetBackdrop
+      {...props}
+      appearsOnIndex={0}
+      disappearsOnIndex={-1}
+      opacity={1}
+      pressBehavior={isDismissible ? 'close' : 'none'}
+      accessibilityLabel='Dismiss'
+      style={[props.style, styles.backdrop]}
+    />
+  ), [isDismissible])
+
+  function handleDismiss () {
+    onHidden()
+    if (isOpen) onClose()
+  }
+
+  return (
+    <BottomSheetModal
+      ref={modalRef}
+      accessible={false}
+      accessibilityRole='none'
+      accessibilityLabel={null}
+      stackBehavior='push'
+      topInset={insets.top + spacing.sm}
+      animationConfigs={ANIMATION_CONFIG}
+      enablePanDownToClose={isDismissible}
+      backdropComponent={renderBackdrop}
+      backgroundComponent={SheetBackground}
+      handleComponent={SheetHandle}
+      onDismiss={handleDismiss}
+    >
+      <BottomSheetScrollView keyboardShouldPersistTaps='handled'>
+        <View
+          role='dialog'
+          aria-label={title}
+          aria-modal={isOpen}
+          aria-hidden={!isOpen}
+          onAccessibilityEscape={isDismissible ? onClose : undefined}
+          style={[
+            styles.content,
+            { paddingBottom: Math.max(insets.bottom, keyboardHeight) + spacing.lg },
+            !isOpen && styles.closing
+          ]}
+        >
+          {title && <Text variant='headlineSmall'>{title}</Text>}
+          {children}
+        </View>
+      </BottomSheetScrollView>
+    </BottomSheetModal>
+  )
+}
+
+function SheetBackground ({ style }) {
+  return <View style={[style, styles.background]} />
+}
+
+function SheetHandle () {
+  return <View style={styles.handleArea}><View style={styles.handle} /></View>
+}
+
+const styles = StyleSheet.create({
+  backdrop: { backgroundColor: colors.light.backdrop },
+  background: { backgroundColor: colors.light.backgroundElevated, pointerEvents: 'none' },
+  handleArea: { alignItems: 'center', paddingTop: spacing.md, paddingBottom: spacing.lg },
+  handle: { width: 40, height: 3, backgroundColor: colors.light.border },
+  content: { gap: spacing.lg, paddingHorizontal: spacing.page },
+  closing: { pointerEvents: 'none' }
+})
