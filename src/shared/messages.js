@@ -27,6 +27,10 @@ const MESSAGES = {
   capture_failed: 'That one didn’t take, and no shot was used. Try again.',
   storage_full: 'Your phone is out of space. Stay here until your shots are sent.',
 
+  device_full: 'Your phone is out of space. Free some up, then try again.',
+  photo_library_denied: 'Unspool isn’t allowed to add to your photos. You can allow it in Settings.',
+  export_changed: 'The album changed, so the file has to be made again.',
+
   invalid_receipt: 'The store couldn’t confirm that purchase. Your event hasn’t changed.',
   store_not_configured: 'Purchases aren’t available right now. Try again later.'
 }
