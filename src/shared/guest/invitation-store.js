@@ -1,0 +1,116 @@
+// The server's view of this event and this guest: fetched, retried, and cached for offline use.
+
+import { createStore } from '../store.js'
+import { createRetryTimer } from './retry-timer.js'
+import { getAlbumAccess } from './screen.js'
+
+const CACHE_KEY = 'invitation'
+const ACCESS_ERROR_CODES = ['guest_removed', 'not_found']
+const EMPTY_ROLL = { photos: [], acceptedClientIds: [] }
+
+export function createInvitationStore ({ api, storage, serverClock, clock, random }) {
+  const store = createStore({
+    invitation: null,
+    roll: EMPTY_ROLL,
+    accessError: null,
+    hasFailed: false,
+    fetchCount: 0
+  })
+  const retryTimer = createRetryTimer({ clock, random })
+  let latestRefresh = null
+  let isInvalidated = false
+  let isStarted = false
+
+  function updateAndCache (changes) {
+    store.update(changes)
+    const { invitation, roll, accessError } = store.getSnapshot()
+    const cache = { invitation, roll, accessError, clockOffsetMs: serverClock.getOffsetMs() }
+    storage.writeValue(CACHE_KEY, cache).catch(() => {})
+  }
+
+  // The list is read after the invitation, so an accepted shot that it lacks has been deleted.
+  async function fetchRoll ({ event, guest, accepted_client_ids: acceptedClientIds }) {
+    if (!guest?.shots_used || getAlbumAccess(event) === 'private') return EMPTY_ROLL
+    const { photos } = await api.listPhotos({ eventId: event.id, guestId: guest.id })
+    return { photos, acceptedClientIds }
+  }
+
+  async function fetchInvitationAndRoll (isCurrent) {
+    const invitation = await api.getInvitation()
+    if (!isCurrent()) return
+    serverClock.synchronize(invitation.server_time)
+    const fetchCount = store.getSnapshot().fetchCount + 1
+    updateAndCache({ invitation, accessError: null, hasFailed: false, fetchCount })
+
+    const roll = await fetchRoll(invitation)
+    if (!isCurrent()) return
+    updateAndCache({ roll })
+    retryTimer.reset()
+  }
+
+  function handleFailure (error) {
+    if (ACCESS_ERROR_CODES.includes(error.code)) {
+      updateAndCache({ accessError: error.code, roll: EMPTY_ROLL, hasFailed: false })
+    } else {
+      store.update({ hasFailed: true })
+      retryTimer.schedule(invalidate, error)
+    }
+  }
+
+  // Supersedes a refresh in flight, whose response may be stale or may never come. Never rejects.
+  async function refresh () {
+    if (!isStarted) return
+    const thisRefresh = {}
+    const isCurrent = () => latestRefresh === thisRefresh
+    latestRefresh = thisRefresh
+    isInvalidated = false
+
+    try {
+      await fetchInvitationAndRoll(isCurrent)
+    } catch (error) {
+      if (isCurrent()) handleFailure(error)
+    }
+    if (!isCurrent()) return
+    latestRefresh = null
+    if (isInvalidated) refresh()
+  }
+
+  // Coalesces a burst of changes into one refresh after the one in flight.
+  function invalidate () {
+    if (latestRefresh) isInvalidated = true
+    else refresh()
+  }
+
+  return {
+    subscribe: store.subscribe,
+    getSnapshot: store.getSnapshot,
+    refresh,
+    invalidate,
+
+    async load () {
+      const cache = await storage.readValue(CACHE_KEY).catch(() => null)
+      if (!cache || store.getSnapshot().invitation) return
+      const { clockOffsetMs, ...cachedState } = cache
+      serverClock.setOffsetMs(clockOffsetMs)
+      store.update(cachedState)
+    },
+
+    // Applies a join or a recovery at once, so that the camera need not wait for a refetch.
+    setGuest (guest) {
+      const { invitation } = store.getSnapshot()
+      if (invitation && invitation.guest?.id !== guest.id) {
+        updateAndCache({ invitation: { ...invitation, guest, accepted_client_ids: [] }, roll: EMPTY_ROLL })
+      }
+      refresh()
+    },
+
+    start () {
+      isStarted = true
+    },
+    stop () {
+      isStarted = false
+      latestRefresh = null
+      retryTimer.reset()
+    }
+  }
+}
