@@ -1,0 +1,16 @@
+// Chooses the wording of the camera steps. No behaviour depends on the user agent.
+
+const IN_APP_TOKEN = /FBAN|FBAV|Instagram|Line\/|MicroMessenger|Snapchat|TikTok|LinkedIn|; wv\)/
+
+function detectPlatform ({ userAgent, maxTouchPoints }) {
+  if (/Android/.test(userAgent)) return 'android'
+  // An iPad presents itself as a Mac.
+  if (/iPhone|iPad/.test(userAgent) || (/Macintosh/.test(userAgent) && maxTouchPoints > 1)) return 'ios'
+  return 'other'
+}
+
+export function detectBrowser ({ userAgent, maxTouchPoints } = navigator) {
+  const platform = detectPlatform({ userAgent, maxTouchPoints })
+  const isIosWebView = platform === 'ios' && !/Safari\//.test(userAgent)
+  return { platform, isInApp: isIosWebView || IN_APP_TOKEN.test(userAgent) }
+}
