@@ -34,7 +34,8 @@ export async function savePhoto ({ services, photo, headers }) {
 /** Saves the photos that are not saved yet. `onProgress` gets the number that are, as it grows. */
 export async function saveAllPhotos ({ services, photos, headers, signal, onProgress }) {
   await assertPermission(services.photoLibrary)
-  const queue = await listUnsavedPhotos({ files: services.files, photos })
+  const savedIds = await listSavedIds(services.files)
+  const queue = photos.filter(photo => !savedIds.has(photo.id))
   let savedCount = photos.length - queue.length
   let failure = null
 
@@ -56,9 +57,8 @@ export async function saveAllPhotos ({ services, photos, headers, signal, onProg
   if (failure && !signal.aborted) throw failure
 }
 
-export async function listUnsavedPhotos ({ files, photos }) {
-  const savedIds = new Set(await files.listFiles(getMarkerDirectory(files)))
-  return photos.filter(photo => !savedIds.has(photo.id))
+export async function listSavedIds (files) {
+  return new Set(await files.listFiles(getMarkerDirectory(files)))
 }
 
 export async function clearSavedMarkers ({ files, photos }) {

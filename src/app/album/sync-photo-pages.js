@@ -39,10 +39,10 @@ export function isAlbumComplete (album) {
   return album.pages.at(-1).next_cursor === null
 }
 
-export function removePhotos ({ album, shouldRemove }) {
+export function removePhoto ({ album, photoId }) {
   const pages = album.pages.map(page => ({
     ...page,
-    photos: page.photos.filter(photo => !shouldRemove(photo))
+    photos: page.photos.filter(photo => photo.id !== photoId)
   }))
   return { ...album, pages }
 }

@@ -11,11 +11,19 @@ const CHANNEL = { id: 'album-ready', name: 'Album ready', importance: AndroidImp
 const ID_PREFIX = 'album-ready:'
 
 export function createNotifications () {
+  // In call order, so that a schedule in progress cannot outlast the `clear` of a sign-out.
+  let lastOperation = Promise.resolve()
+  const serialize = operation => argument => {
+    const result = lastOperation.then(() => operation(argument))
+    lastOperation = result.catch(() => {})
+    return result
+  }
+
   return {
     requestPermission,
-    show,
-    replaceSchedule,
-    clear,
+    show: serialize(show),
+    replaceSchedule: serialize(replaceSchedule),
+    clear: serialize(clear),
     subscribeToPresses: createPressSubscription()
   }
 }

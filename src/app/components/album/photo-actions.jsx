@@ -38,5 +38,12 @@ export function SharePhotoAction ({ photo, imageHeaders }) {
   })
   if (!photo.original_url) return null
 
-  return <TileButton icon='share-variant-outline' label='Share' isBusy={share.isPending} onPress={() => share.mutate()} />
+  return (
+    <TileButton
+      icon='share-variant-outline'
+      label='Share'
+      isBusy={share.isPending}
+      onPress={() => share.mutate()}
+    />
+  )
 }

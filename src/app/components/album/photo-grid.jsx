@@ -86,7 +86,12 @@ export function PhotoGrid ({
         refreshing={isRefreshing}
         onRefresh={onRefresh}
       />
-      <JumpSheet isOpen={isJumpSheetOpen} rows={rows} onJump={jumpToRow} onClose={() => setIsJumpSheetOpen(false)} />
+      <JumpSheet
+        isOpen={isJumpSheetOpen}
+        rows={rows}
+        onJump={jumpToRow}
+        onClose={() => setIsJumpSheetOpen(false)}
+      />
     </View>
   )
 }

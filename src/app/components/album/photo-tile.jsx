@@ -24,7 +24,13 @@ export const PhotoTile = memo(function PhotoTile ({ photo, index, size, reveal, 
     <Touchable aria-label={describePhoto(photo)} style={[styles.tile, size]} onPress={() => onPress(photo)}>
       {reveal.mode !== 'unknown' && <PhotoImage path={basePath} {...imageProps} />}
       {reveal.mode === 'playing' && photo.thumbnail_url && (
-        <SharpeningImage key={photo.id} path={photo.thumbnail_url} index={index} reveal={reveal} {...imageProps} />
+        <SharpeningImage
+          key={photo.id}
+          path={photo.thumbnail_url}
+          index={index}
+          reveal={reveal}
+          {...imageProps}
+        />
       )}
     </Touchable>
   )

@@ -42,8 +42,18 @@ export function PhotoViewer ({
       <Text variant='displayLabel' style={styles.fill}>
         {`${padNumber(index + 1, digitCount)} / ${padNumber(totalCount, digitCount)}`}
       </Text>
-      <IconButton icon='chevron-left' label='Previous photo' disabled={index === 0} onPress={() => step(-1)} />
-      <IconButton icon='chevron-right' label='Next photo' disabled={!photos[index + 1]} onPress={() => step(1)} />
+      <IconButton
+        icon='chevron-left'
+        label='Previous photo'
+        disabled={index === 0}
+        onPress={() => step(-1)}
+      />
+      <IconButton
+        icon='chevron-right'
+        label='Next photo'
+        disabled={!photos[index + 1]}
+        onPress={() => step(1)}
+      />
     </View>
   )
   const footer = (
@@ -68,7 +78,13 @@ export function PhotoViewer ({
       style={[StyleSheet.absoluteFill, fadeStyle]}
     >
       <Page theme='dark' header={header} banner={null} footer={footer} isScrollable={false}>
-        <PhotoPager photos={photos} index={index} imageHeaders={imageHeaders} onStep={step} onClose={onClose} />
+        <PhotoPager
+          photos={photos}
+          index={index}
+          imageHeaders={imageHeaders}
+          onStep={step}
+          onClose={onClose}
+        />
       </Page>
     </Animated.View>
   )

@@ -1,0 +1,9 @@
+// "zoe" finds "Zoë", and "d'arcy" finds "D’Arcy".
+function foldName (name) {
+  return name.normalize('NFD').replace(/[\u0300-\u036f]/g, '').replace(/[‘’]/g, "'").trim().toLowerCase()
+}
+
+export function searchGuests ({ guests, searchText }) {
+  const foldedText = foldName(searchText)
+  return guests.filter(guest => foldName(guest.display_name).includes(foldedText))
+}

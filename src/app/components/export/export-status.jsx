@@ -1,0 +1,120 @@
+// The export sheet's content, for each stage from the request to the downloaded file.
+
+import { describeError, getErrorCode } from '#app/api/errors.js'
+import { isExportBuilding } from '#app/api/exports.js'
+import { Button } from '#app/components/common/button.jsx'
+import { FieldError } from '#app/components/common/field.jsx'
+import { Text } from '#app/components/common/text.jsx'
+import { formatCount, formatNumber } from '#shared/count-format.js'
+import { getErrorMessage } from '#shared/messages.js'
+import { formatDate } from '#shared/time-format.js'
+
+import { formatByteProgress, formatBytes } from './format-bytes.js'
+import { ProgressPanel } from './progress-panel.jsx'
+import { SheetActions } from '#app/components/common/sheet-actions.jsx'
+
+export function ExportStatus ({
+  albumExport, error, download, onRequest, onShareLink, onShareFile, onClose
+}) {
+  const problem = download.status === 'pending' || download.status === 'success'
+    ? null
+    : findProblem({ albumExport, error, downloadError: download.error })
+  if (problem) return <ProblemView {...problem} onRetry={onRequest} onClose={onClose} />
+
+  const shareLinkButton = albumExport && (
+    <Button label='Share link instead' variant='secondary' icon='link-variant' onPress={onShareLink} />
+  )
+  if (download.status === 'idle' && (!albumExport || isExportBuilding(albumExport))) {
+    return <BuildView albumExport={albumExport} onClose={onClose}>{shareLinkButton}</BuildView>
+  }
+  return (
+    <DownloadView albumExport={albumExport} download={download} onShareFile={onShareFile} onClose={onClose}>
+      {shareLinkButton}
+    </DownloadView>
+  )
+}
+
+// Returns what needs a new request to the server, if anything does.
+function findProblem ({ albumExport, error, downloadError }) {
+  if (error && getErrorCode(error) === 'album_empty') {
+    return { label: 'Nothing to pack', message: describeError(error) }
+  }
+  if (downloadError?.status === 410) {
+    return { label: 'Link expired', message: 'Links last for 7 days.', retryLabel: 'Make a new link' }
+  }
+  if (downloadError?.code === 'export_changed' || downloadError?.status === 503) {
+    const message = getErrorMessage('export_changed')
+    return { label: 'Album changed', message, retryLabel: 'Make it again' }
+  }
+  if (albumExport?.status === 'failed') {
+    const message = 'We couldn’t make the file. Your photos are safe.'
+    return { label: 'Failed', message, retryLabel: 'Try again' }
+  }
+  if (error && albumExport?.status !== 'ready') {
+    return { label: 'Stopped', message: describeError(error), retryLabel: 'Try again' }
+  }
+  return null
+}
+
+function ProblemView ({ label, message, retryLabel, onRetry, onClose }) {
+  return (
+    <>
+      <ProgressPanel label={label} fraction={0} />
+      <FieldError message={message} />
+      <SheetActions onQuietPress={onClose}>
+        {retryLabel && <Button label={retryLabel} icon='refresh' onPress={onRetry} />}
+      </SheetActions>
+    </>
+  )
+}
+
+function BuildView ({ albumExport, onClose, children }) {
+  const { built_photo_count: builtCount = 0, photo_count: photoCount = 0 } = albumExport ?? {}
+
+  return (
+    <>
+      <ProgressPanel
+        label='Packing'
+        detail={photoCount > 0 ? `${formatNumber(builtCount)} / ${formatNumber(photoCount)}` : ''}
+        fraction={photoCount > 0 ? builtCount / photoCount : 0}
+      />
+      <Text variant='secondary'>We’re putting every photo into one ZIP file. It carries on if you leave.</Text>
+      <SheetActions onQuietPress={onClose}>{children}</SheetActions>
+    </>
+  )
+}
+
+function DownloadView ({ albumExport, download, onShareFile, onClose, children }) {
+  const { status, progress, error } = download
+  const label = { idle: 'Ready', pending: 'Downloading', error: 'Paused', success: 'Downloaded' }[status]
+  const totalBytes = progress?.totalBytes ?? albumExport.bytes
+  const isPartial = progress && status !== 'success'
+
+  return (
+    <>
+      <ProgressPanel
+        label={label}
+        detail={isPartial ? formatByteProgress(progress) : formatBytes(totalBytes)}
+        fraction={progress ? progress.receivedBytes / progress.totalBytes : 0}
+        isRunning={status === 'pending'}
+      />
+      <Text variant='secondary'>
+        {`${formatCount(albumExport.photo_count, 'photo')} in the order they were taken. ` +
+          `The link works until ${formatDate(albumExport.expires_at)}, for anyone who has it.`}
+      </Text>
+      <FieldError message={error && describeError(error)} />
+      <SheetActions quietLabel={status === 'pending' ? 'Cancel' : 'Close'} onQuietPress={onClose}>
+        {status === 'idle' && (
+          <Button label='Download' icon='tray-arrow-down' onPress={() => download.start()} />
+        )}
+        {status === 'error' && (
+          <Button label='Continue' icon='tray-arrow-down' onPress={() => download.start()} />
+        )}
+        {status === 'success' && (
+          <Button label='Save or share file' icon='export-variant' onPress={onShareFile} />
+        )}
+        {children}
+      </SheetActions>
+    </>
+  )
+}
