@@ -4,18 +4,21 @@
 import { requireNativeModule } from 'expo'
 import { PermissionsAndroid, Platform } from 'react-native'
 
-const FIRST_API_LEVEL_WITH_NOTIFICATION_PERMISSION = 33
-
-async function requestNotificationPermission () {
-  if (Platform.OS === 'android' && Platform.Version >= FIRST_API_LEVEL_WITH_NOTIFICATION_PERMISSION) {
-    await PermissionsAndroid.request(PermissionsAndroid.PERMISSIONS.POST_NOTIFICATIONS)
-  }
-}
+// POST_NOTIFICATIONS is a runtime permission from Android 13, API level 33.
+const needsNotificationPermission = () => Platform.OS === 'android' && Platform.Version >= 33
 
 export function createLiveActivity () {
   const liveActivity = requireNativeModule('LiveActivity')
   let content = null
   let lastOperation = Promise.resolve()
+  let hasRequestedPermission = false
+
+  // Once a launch: the system dialog pauses the app, and resuming calls `start` again.
+  async function requestNotificationPermission () {
+    if (hasRequestedPermission || !needsNotificationPermission()) return
+    hasRequestedPermission = true
+    await PermissionsAndroid.request(PermissionsAndroid.PERMISSIONS.POST_NOTIFICATIONS)
+  }
 
   // Operations run in call order, so that a slow start cannot overtake the end that follows it.
   function enqueueOperation (operation) {
