@@ -3,7 +3,7 @@ import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query'
 import { EVENTS_KEY, getEventKey } from './events.js'
 import { useApiClient } from './session.jsx'
 
-/** @typedef {import('./generated-types').components['schemas']['Guest']} Guest */
+/** @typedef {import('./generated-types').components['schemas']['HostGuest']} Guest */
 
 export const getGuestsKey = eventId => ['guests', eventId]
 

@@ -37,7 +37,8 @@ export function FilmStrip ({ photos = [], headers, frameCount = 5, renderFrame, 
   function renderPhoto (index) {
     const photo = photos[index]
     if (!photo) return null
-    return <PhotoImage path={photo.thumbnail_url ?? photo.blurred_url} headers={headers} style={styles.photo} />
+    const path = photo.thumbnail_url ?? photo.blurred_url
+    return <PhotoImage path={path} headers={headers} style={styles.photo} />
   }
 
   return (

@@ -7,7 +7,13 @@ import { colors } from '#shared/tokens.js'
 export function QrCode ({ value, size, label }) {
   return (
     <View accessible role='img' aria-label={label}>
-      <QRCode value={value} size={size} quietZone={size / 12} color={colors.light.ink} backgroundColor={colors.light.paper} />
+      <QRCode
+        value={value}
+        size={size}
+        quietZone={size / 12}
+        color={colors.light.ink}
+        backgroundColor={colors.light.paper}
+      />
     </View>
   )
 }

@@ -5,6 +5,7 @@ import { useKeyboardState } from 'react-native-keyboard-controller'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
 import { useBackHandler } from '#app/hooks/use-back-handler.js'
+import { useIsScreenActive } from '#app/hooks/use-screen.js'
 import { colors, durationsMs, spacing } from '#shared/tokens.js'
 
 import { Text } from './text.jsx'
@@ -12,14 +13,24 @@ import { Text } from './text.jsx'
 const ANIMATION_CONFIG = { duration: durationsMs.geometry }
 
 /**
- * A bottom sheet as tall as its content. The content is mounted only while the sheet shows, in a
- * portal above the screens, so it is light and has no route parameters.
+ * A bottom sheet as tall as its content. The content is mounted afresh on each opening, in a portal
+ * above the screens, so it has the light theme and no route parameters. The sheet hides while
+ * another screen covers its own.
  */
 export function Sheet ({ isOpen, ...props }) {
-  const [isMounted, setIsMounted] = useState(isOpen)
-  if (isOpen && !isMounted) setIsMounted(true)
+  const isShown = useIsScreenActive() && Boolean(isOpen)
+  const [presentation, setPresentation] = useState({ key: 0, isShown: false, isMounted: false })
 
-  return isMounted && <PresentedSheet isOpen={isOpen} onHidden={() => setIsMounted(false)} {...props} />
+  if (isShown !== presentation.isShown) {
+    const opening = isShown && { key: presentation.key + 1, isMounted: true }
+    setPresentation({ ...presentation, ...opening, isShown })
+  }
+
+  const unmount = () => setPresentation(latest => ({ ...latest, isMounted: false }))
+
+  return presentation.isMounted && (
+    <PresentedSheet key={presentation.key} isOpen={isShown} onHidden={unmount} {...props} />
+  )
 }
 
 function PresentedSheet ({ isOpen, title, isDismissible = true, onClose, onHidden, children }) {
@@ -48,6 +59,8 @@ function PresentedSheet ({ isOpen, title, isDismissible = true, onClose, onHidde
   ), [isDismissible])
 
   function handleDismiss () {
+    // The library also calls this after an unmount, when a newer presentation may be open.
+    if (!modalRef.current) return
     onHidden()
     if (isOpen) onClose()
   }
@@ -62,6 +75,7 @@ function PresentedSheet ({ isOpen, title, isDismissible = true, onClose, onHidde
       topInset={insets.top + spacing.sm}
       animationConfigs={ANIMATION_CONFIG}
       enablePanDownToClose={isDismissible}
+      enableContentPanningGesture={false}
       backdropComponent={renderBackdrop}
       backgroundComponent={SheetBackground}
       handleComponent={SheetHandle}
@@ -93,14 +107,14 @@ function SheetBackground ({ style }) {
 }
 
 function SheetHandle () {
-  return <View style={styles.handleArea}><View style={styles.handle} /></View>
+  return <View style={styles.gripArea}><View style={styles.grip} /></View>
 }
 
 const styles = StyleSheet.create({
   backdrop: { backgroundColor: colors.light.backdrop },
   background: { backgroundColor: colors.light.backgroundElevated, pointerEvents: 'none' },
-  handleArea: { alignItems: 'center', paddingTop: spacing.md, paddingBottom: spacing.lg },
-  handle: { width: 40, height: 3, backgroundColor: colors.light.border },
+  gripArea: { alignItems: 'center', paddingTop: spacing.md, paddingBottom: spacing.lg },
+  grip: { width: 40, height: 3, backgroundColor: colors.light.border },
   content: { gap: spacing.lg, paddingHorizontal: spacing.page },
   closing: { pointerEvents: 'none' }
 })

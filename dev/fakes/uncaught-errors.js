@@ -1,0 +1,11 @@
+export function createFakeUncaughtErrors () {
+  let currentListener
+
+  return {
+    subscribe (listener) {
+      currentListener = listener
+      return () => { currentListener = undefined }
+    },
+    emit: error => currentListener?.(error)
+  }
+}

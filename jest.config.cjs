@@ -1,0 +1,26 @@
+// Tests read and type local times.
+process.env.TZ = 'UTC'
+
+const UNCOMPILED_PACKAGES = [
+  '@?react-native', '@?expo', '@gorhom', '@shopify', '@notifee', '@dr.pogodin', 'react-router-native'
+]
+
+module.exports = {
+  preset: 'jest-expo/ios',
+  roots: ['<rootDir>/test/app'],
+  testEnvironment: '<rootDir>/test/app/support/environment.cjs',
+  resolver: 'react-native-worklets/jest/resolver.js',
+  setupFiles: [
+    'react-native-gesture-handler/jestSetup.js',
+    '@shopify/react-native-skia/jestSetup.js',
+    '<rootDir>/test/app/support/mock-native-modules.js'
+  ],
+  setupFilesAfterEnv: ['<rootDir>/test/app/support/setup.js'],
+  transformIgnorePatterns: [
+    `/node_modules/(?!${UNCOMPILED_PACKAGES.join('|')})`,
+    '/node_modules/react-native-reanimated/plugin/',
+    '/node_modules/@react-native/babel-preset/'
+  ],
+  testTimeout: 60000,
+  maxWorkers: 2
+}

@@ -1,0 +1,16 @@
+import Share from 'react-native-share'
+
+/** The system share sheet. Closing it without sharing is not an error. */
+export function createSharing () {
+  return {
+    async shareLink ({ url, message }) {
+      await Share.open({ url, message, failOnCancel: false })
+    },
+
+    // On Android `path` must be in the cache directory, which is all that the file provider exposes.
+    async shareFile ({ path, type }) {
+      const url = `file://${path.split('/').map(encodeURIComponent).join('/')}`
+      await Share.open({ url, type, failOnCancel: false })
+    }
+  }
+}

@@ -1,0 +1,143 @@
+import { describe, expect, jest, test } from '@jest/globals'
+import { screen } from '@testing-library/react-native'
+import { randomUUID } from 'node:crypto'
+
+import { MINUTE_MS } from '#shared/time-format.js'
+
+import { network } from './support/network.js'
+import { renderApp } from './support/render-app.jsx'
+import { setUpServer } from './support/server.js'
+
+const server = setUpServer()
+
+const createEmail = () => `${randomUUID()}@example.com`
+
+async function submitEmail ({ user, email }) {
+  await user.paste(await screen.findByLabelText('Email'), email)
+  await user.press(screen.getByRole('button', { name: 'Email me a code' }))
+}
+
+async function openCodeStep () {
+  const email = createEmail()
+  const app = await renderApp()
+  await submitEmail({ user: app.user, email })
+  const codeField = await screen.findByLabelText('Code')
+  return { ...app, email, codeField, code: await server.mailbox.getSignInCode(email) }
+}
+
+describe('email step', () => {
+  test('shows an error beside an invalid address and sends no request', async () => {
+    const { user } = await renderApp()
+
+    await submitEmail({ user, email: 'maya@example' })
+
+    expect(screen.getByRole('alert')).toHaveTextContent(/Enter an email address/)
+    expect(network.findRequests(/auth\/code/)).toEqual([])
+  })
+
+  test('trims and lower-cases the address', async () => {
+    const { user } = await renderApp()
+
+    await submitEmail({ user, email: ' Ana@Example.COM ' })
+
+    expect(await screen.findByText('ana@example.com')).toBeOnTheScreen()
+  })
+
+  test('keeps the address and shows a retry message when the server is unreachable', async () => {
+    const { user } = await renderApp()
+    network.setReachable(false)
+
+    await submitEmail({ user, email: 'maya@example.com' })
+
+    expect(await screen.findByText(/We can’t reach Unspool/)).toBeOnTheScreen()
+    expect(screen.getByLabelText('Email')).toHaveDisplayValue('maya@example.com')
+  })
+
+  test('treats a 200 response with HTML as unreachable', async () => {
+    const { user } = await renderApp()
+    network.intercept(/auth\/code/, { status: 200, body: '<html>Venue Wi-Fi</html>' })
+
+    await submitEmail({ user, email: 'maya@example.com' })
+
+    expect(await screen.findByText(/We can’t reach Unspool/)).toBeOnTheScreen()
+  })
+})
+
+describe('code step', () => {
+  test('signs in when the sixth digit is typed', async () => {
+    const { user, codeField, code } = await openCodeStep()
+
+    await user.type(codeField, code)
+
+    expect(await screen.findByText('No events yet')).toBeOnTheScreen()
+  })
+
+  test('extracts the code from pasted text', async () => {
+    const { user, codeField, code } = await openCodeStep()
+
+    await user.paste(codeField, ` ${code.slice(0, 3)} ${code.slice(3)}\n`)
+
+    expect(await screen.findByText('No events yet')).toBeOnTheScreen()
+  })
+
+  test('clears a wrong code and says so', async () => {
+    const { user, codeField, code } = await openCodeStep()
+
+    await user.paste(codeField, code === '000000' ? '111111' : '000000')
+
+    expect(await screen.findByText(/That code isn’t right/)).toBeOnTheScreen()
+    expect(codeField).toHaveDisplayValue('')
+  })
+
+  test('says that a code has expired after 10 minutes', async () => {
+    const { user, codeField, code } = await openCodeStep()
+    await server.clock.advance(11 * MINUTE_MS)
+    const readTime = Date.now
+    const dateSpy = jest.spyOn(Date, 'now').mockImplementation(() => readTime() + 11 * MINUTE_MS)
+
+    await user.paste(codeField, code)
+
+    expect(await screen.findByText(/That code has expired/)).toBeOnTheScreen()
+    dateSpy.mockRestore()
+  })
+
+  test('keeps the code for a retry when the server is unreachable', async () => {
+    const { user, codeField, code } = await openCodeStep()
+    network.setReachable(false)
+    await user.paste(codeField, code)
+    await screen.findByText(/We can’t reach Unspool/)
+
+    network.setReachable(true)
+    await user.press(screen.getByRole('button', { name: 'Sign in' }))
+
+    expect(await screen.findByText('No events yet')).toBeOnTheScreen()
+  })
+
+  test('signs in with a resent code', async () => {
+    const { user, codeField, email } = await openCodeStep()
+
+    await user.press(screen.getByRole('button', { name: 'Send a new code' }))
+    await screen.findByText('A new code is on its way')
+    await user.paste(codeField, await server.mailbox.getSignInCode(email))
+
+    expect(await screen.findByText('No events yet')).toBeOnTheScreen()
+  })
+
+  test('returns to the email step with the address filled in', async () => {
+    const { user, email } = await openCodeStep()
+
+    await user.press(screen.getByRole('button', { name: 'Use another address' }))
+
+    expect(screen.getByLabelText('Email')).toHaveDisplayValue(email)
+  })
+})
+
+test('keeps the session across a restart', async () => {
+  const { user, codeField, code, restart } = await openCodeStep()
+  await user.paste(codeField, code)
+  await screen.findByText('No events yet')
+
+  await restart()
+
+  expect(await screen.findByText('No events yet')).toBeOnTheScreen()
+})

@@ -1,0 +1,14 @@
+const ReactNativeEnvironment = require('@react-native/jest-preset/jest/react-native-env.js')
+const loadCanvasKit = require('canvaskit-wasm/bin/full/canvaskit.js')
+
+let canvasKitPromise
+
+// React Native's environment, plus CanvasKit for Skia and Node's fetch, which Expo's preset replaces.
+module.exports = class AppEnvironment extends ReactNativeEnvironment {
+  async setup () {
+    await super.setup()
+    canvasKitPromise ??= loadCanvasKit()
+    this.global.CanvasKit = await canvasKitPromise
+    this.global.nodeFetch = fetch
+  }
+}
