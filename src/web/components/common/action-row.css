@@ -1,0 +1,29 @@
+.action-row {
+  display: flex;
+  flex-wrap: wrap;
+  gap: var(--space-sm);
+}
+
+.action {
+  display: flex;
+  flex: auto;
+  gap: 6px;
+  align-items: center;
+  justify-content: center;
+  min-height: var(--size-touch-target);
+  padding: var(--space-xs);
+  border: var(--size-border) solid var(--color-border);
+  font-size: var(--font-size-label);
+  line-height: var(--line-height-label);
+  text-decoration: none;
+  text-transform: uppercase;
+  transition: background-color var(--duration-color);
+}
+
+.action:active {
+  background: var(--color-accent-background);
+}
+
+.action[aria-disabled='true'] .icon {
+  animation: pulse 500ms infinite alternate;
+}

@@ -1,0 +1,32 @@
+import './look-picker.css'
+import { LOOKS } from '#shared/looks/catalog.js'
+import bwSampleUrl from '#shared/looks/samples/sunset-bw.webp'
+import normalSampleUrl from '#shared/looks/samples/sunset-normal.webp'
+import retroSampleUrl from '#shared/looks/samples/sunset-retro.webp'
+import { useServices, useSessionSnapshot } from '#web/hooks/use-services.js'
+
+const SAMPLE_URLS = { normal: normalSampleUrl, retro: retroSampleUrl, bw: bwSampleUrl }
+
+/** The looks that the host allows, each on the same sample photograph. */
+export function LookPicker () {
+  const { session } = useServices()
+  const { look, allowedLooks } = useSessionSnapshot()
+
+  return (
+    <div class='look-picker' role='radiogroup' aria-label='Look'>
+      {allowedLooks.map(lookId => (
+        <label key={lookId} class='look-picker-option'>
+          <input
+            class='option-input'
+            type='radio'
+            name='look'
+            checked={lookId === look}
+            onChange={() => session.selectLook(lookId)}
+          />
+          <span class='look-picker-sample'><img src={SAMPLE_URLS[lookId]} alt='' /></span>
+          <span class='label'>{LOOKS[lookId].label}</span>
+        </label>
+      ))}
+    </div>
+  )
+}

@@ -1,0 +1,30 @@
+import { useState } from 'preact/hooks'
+
+import { useServices } from './use-services.js'
+
+/**
+ * Obtains the camera, then joins, so that a browser that cannot shoot takes no guest slot.
+ * `step` is idle, camera or request.
+ */
+export function useJoin () {
+  const { session, camera } = useServices()
+  const [state, setState] = useState({ step: 'idle' })
+
+  async function join (displayName) {
+    setState(({ cameraErrorKind }) => ({ step: 'camera', cameraErrorKind }))
+    if (!await camera.start()) {
+      setState({ step: 'idle', cameraErrorKind: camera.getSnapshot().errorKind })
+      return
+    }
+
+    setState({ step: 'request' })
+    try {
+      await session.join(displayName)
+    } catch (error) {
+      camera.stop()
+      setState({ step: 'idle', errorCode: error.code ?? 'internal_error' })
+    }
+  }
+
+  return { ...state, join }
+}

@@ -1,0 +1,21 @@
+import './styles/base.css'
+import { render } from 'preact'
+
+import { parseJoinLink } from '#shared/join-link.js'
+import { App } from '#web/app.jsx'
+import { createNavigation } from '#web/browser/navigation.js'
+import { createCamera } from '#web/camera/camera.js'
+import { ServicesContext } from '#web/hooks/use-services.js'
+import { UnknownLinkPage } from '#web/pages/unknown-link.jsx'
+import { createBrowserSession } from '#web/platform/browser-session.js'
+
+function startApp ({ joinCode }) {
+  const { session, telemetry } = createBrowserSession({ joinCode })
+  const camera = createCamera({ telemetry })
+  const services = { session, telemetry, camera, navigation: createNavigation() }
+  session.start()
+  return <ServicesContext.Provider value={services}><App /></ServicesContext.Provider>
+}
+
+const joinLink = parseJoinLink(window.location.pathname)
+render(joinLink ? startApp(joinLink) : <UnknownLinkPage />, document.getElementById('app'))
