@@ -31,7 +31,7 @@ export function createBilling () {
 
     /**
      * @param {Tier} tier
-     * @returns {Promise<{ status: Status, receipt?: string, transactionId?: string }>}
+     * @returns {Promise<Purchase | { status: Status }>} The purchase, with its receipt, once charged.
      */
     purchase: ({ productId, paymentId, accountId }) =>
       storeBilling.purchase({ productId, paymentId, accountId }),

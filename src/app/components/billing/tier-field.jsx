@@ -1,3 +1,70 @@
-export function TierField () {
-  return null
+import { StyleSheet, View } from 'react-native'
+
+import { FREE_TIER, useOffers } from '#app/api/payments.js'
+import { Button } from '#app/components/common/button.jsx'
+import { Notice } from '#app/components/common/notice.jsx'
+import { OptionGroup, OptionRow } from '#app/components/common/option-row.jsx'
+import { Skeleton, SkeletonGroup } from '#app/components/common/skeleton.jsx'
+import { Text } from '#app/components/common/text.jsx'
+import { formatCount } from '#shared/count-format.js'
+import { spacing } from '#shared/tokens.js'
+
+// Longer prices, such as "Rp 1.099.000", do not fit a narrow phone in display type.
+const MAX_DISPLAY_PRICE_LENGTH = 7
+const ROW_HEIGHT = 67
+
+/** Lists the tiers above `fromTier`. Without it, for a new event, the free tier comes first. */
+export function TierField ({ fromTier, shotsPerGuest, value, onChange }) {
+  const isNewEvent = fromTier === undefined
+  const { offers, error, refetch, isStoreUnreachable } = useOffers(fromTier ?? FREE_TIER)
+  const rows = [...(isNewEvent ? [{ tier: FREE_TIER, price: 'Free' }] : []), ...(offers ?? [])]
+  const hasLongPrice = rows.some(row => row.price?.length > MAX_DISPLAY_PRICE_LENGTH)
+
+  return (
+    <View style={styles.field}>
+      <OptionGroup label='Event size'>
+        {rows.map(({ tier, price }) => (
+          <OptionRow
+            key={tier}
+            title={`Up to ${tier} guests`}
+            description={`${formatCount(tier * shotsPerGuest, 'photo')} at most`}
+            trailing={<Price price={price} isCompact={hasLongPrice} />}
+            isSelected={tier === value}
+            onPress={() => onChange(tier)}
+          />
+        ))}
+        {!offers && !error && <TierRowsSkeleton />}
+      </OptionGroup>
+      {!offers && error && (
+        <Notice icon='cloud-off-outline' message='The bigger sizes didn’t load.'>
+          <Button label='Try again' variant='outline' isCompact onPress={() => refetch()} />
+        </Notice>
+      )}
+      {isStoreUnreachable && <Notice message='We can’t reach the store, so these prices are in US dollars.' />}
+      <Text variant='secondary'>
+        {isNewEvent
+          ? 'Pay once, no subscription. Go bigger any time for the difference.'
+          : 'You pay only the difference, once. No subscription.'}
+      </Text>
+    </View>
+  )
 }
+
+export function TierRowsSkeleton () {
+  return (
+    <SkeletonGroup style={styles.skeleton}>
+      {[0, 1, 2, 3].map(index => <Skeleton key={index} height={ROW_HEIGHT} />)}
+    </SkeletonGroup>
+  )
+}
+
+function Price ({ price, isCompact }) {
+  if (!price) return <Skeleton width={64} height={22} />
+  return <Text variant={isCompact ? 'bodyBold' : 'numeralSmall'} align='right' style={styles.price}>{price}</Text>
+}
+
+const styles = StyleSheet.create({
+  field: { gap: spacing.lg },
+  skeleton: { gap: spacing.sm },
+  price: { maxWidth: '45%', textTransform: 'none' }
+})
