@@ -5,6 +5,7 @@ export function createFakeNotifications () {
   const scheduled = new Map()
   let permissionRequestCount = 0
   let listener = null
+  let launchEventId = null
 
   return {
     async requestPermission () {
@@ -25,12 +26,17 @@ export function createFakeNotifications () {
     },
     subscribeToPresses (nextListener) {
       listener = nextListener
+      if (launchEventId) listener(launchEventId)
+      launchEventId = null
       return () => { listener = null }
     },
 
     getDisplayed: () => [...displayed.values()],
     getScheduled: () => [...scheduled.values()],
     getPermissionRequestCount: () => permissionRequestCount,
-    press: eventId => listener(eventId)
+    press (eventId) {
+      if (listener) listener(eventId)
+      else launchEventId = eventId
+    }
   }
 }

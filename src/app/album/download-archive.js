@@ -1,7 +1,8 @@
 // Downloads an export in byte ranges, appending each to one file, so that it resumes after a lost
 // connection or a restart on both platforms.
 //
-// The file's directory is named after the archive's ETag, so two builds never share a file.
+// Two builds never share a file: its directory is named after the archive's ETag, and each range
+// is requested with If-Match.
 
 import { createServiceError } from '#app/platform/service-error.js'
 
@@ -17,10 +18,10 @@ export async function downloadArchive ({
   files, url, fileName, signal, onProgress, rangeBytes = RANGE_BYTES
 }) {
   const directory = `${getDownloadDirectory(files)}/export`
-  const rangePath = `${getDownloadDirectory(files)}/export-range`
-  const downloadRange = (start, end) => requestRange({ files, url, path: rangePath, start, end, signal })
+  const request = { url, signal, path: `${getDownloadDirectory(files)}/export-range` }
 
-  const { version, totalBytes } = await downloadRange(0, 0)
+  const { etag, totalBytes } = await downloadRange({ files, request, etag: '*', start: 0, end: 0 })
+  const version = etag.replace(/[^\w-]/g, '')
   const path = `${directory}/${version}/${fileName}`
   await deleteOtherVersions({ files, directory, version })
 
@@ -28,40 +29,32 @@ export async function downloadArchive ({
   onProgress({ receivedBytes, totalBytes })
   while (receivedBytes < totalBytes) {
     await assertFreeSpace({ files, requiredBytes: totalBytes - receivedBytes })
-    const range = await downloadRange(receivedBytes, Math.min(receivedBytes + rangeBytes, totalBytes) - 1)
-    if (range.version !== version) throw createChangedError()
-
-    await files.appendFile({ from: rangePath, to: path })
+    const end = Math.min(receivedBytes + rangeBytes, totalBytes) - 1
+    await downloadRange({ files, request, etag, start: receivedBytes, end })
+    await files.appendFile({ from: request.path, to: path })
     receivedBytes = await files.getFileSize(path)
     onProgress({ receivedBytes, totalBytes })
   }
-  await files.deleteFile(rangePath)
+  await files.deleteFile(request.path)
   return path
 }
 
-async function requestRange ({ files, url, path, start, end, signal }) {
+async function downloadRange ({ files, request, etag, start, end }) {
   const { status, headers } = await files
-    .download({ url, path, signal, headers: { Range: `bytes=${start}-${end}` } })
+    .download({ ...request, headers: { Range: `bytes=${start}-${end}`, 'If-Match': etag } })
     .catch(error => {
-      // 416: the rebuilt archive is shorter than `start`.
-      throw error.status === 416 ? createChangedError() : error
+      if (error.status !== 412 && error.code !== 'export_building') throw error
+      throw createServiceError({ code: 'export_changed', message: `ETag ${etag} is stale`, cause: error })
     })
   // A captive portal answers 200 with HTML.
   if (status !== 206) {
     throw createServiceError({ code: 'network_error', message: `Expected status 206, got ${status}` })
   }
-  return {
-    version: headers.etag.replace(/[^\w-]/g, ''),
-    totalBytes: Number(headers['content-range'].split('/')[1])
-  }
+  return { etag: headers.etag, totalBytes: Number(headers['content-range'].split('/')[1]) }
 }
 
 async function deleteOtherVersions ({ files, directory, version }) {
   for (const name of await files.listFiles(directory)) {
     if (name !== version) await files.deleteFile(`${directory}/${name}`)
   }
-}
-
-function createChangedError () {
-  return createServiceError({ code: 'export_changed', message: 'The archive ETag changed' })
 }

@@ -36,17 +36,18 @@ export function ExportStatus ({
 
 // Returns what needs a new request to the server, if anything does.
 function findProblem ({ albumExport, error, downloadError }) {
-  if (error && getErrorCode(error) === 'album_empty') {
+  const code = error && getErrorCode(error)
+  if (code === 'album_empty') {
     return { label: 'Nothing to pack', message: describeError(error) }
   }
-  if (downloadError?.status === 410) {
+  if (code === 'not_found' || downloadError?.code === 'export_expired') {
     return { label: 'Link expired', message: 'Links last for 7 days.', retryLabel: 'Make a new link' }
   }
-  if (downloadError?.code === 'export_changed' || downloadError?.status === 503) {
+  if (downloadError?.code === 'export_changed') {
     const message = getErrorMessage('export_changed')
     return { label: 'Album changed', message, retryLabel: 'Make it again' }
   }
-  if (albumExport?.status === 'failed') {
+  if (albumExport?.status === 'failed' || downloadError?.code === 'export_failed') {
     const message = 'We couldn’t make the file. Your photos are safe.'
     return { label: 'Failed', message, retryLabel: 'Try again' }
   }
@@ -78,7 +79,7 @@ function BuildView ({ albumExport, onClose, children }) {
         detail={photoCount > 0 ? `${formatNumber(builtCount)} / ${formatNumber(photoCount)}` : ''}
         fraction={photoCount > 0 ? builtCount / photoCount : 0}
       />
-      <Text variant='secondary'>We’re putting every photo into one ZIP file. It carries on if you leave.</Text>
+      <Text variant='secondary'>Every photo goes into one ZIP file. This carries on if you leave.</Text>
       <SheetActions onQuietPress={onClose}>{children}</SheetActions>
     </>
   )

@@ -73,6 +73,7 @@ export function SaveAllButton ({ photos, totalCount, isComplete, guestName, styl
 function SavingView ({ transfer, savedCount, totalCount, guestName, canStart, onClose }) {
   const isRunning = transfer.status === 'pending'
   const idleLabel = savedCount > 0 ? 'Paused' : 'Ready to save'
+  const remainingCount = formatNumber(totalCount - savedCount)
   const subject = formatCount(totalCount, 'photo') + (guestName ? ` by ${guestName}` : '')
 
   return (
@@ -92,7 +93,7 @@ function SavingView ({ transfer, savedCount, totalCount, guestName, canStart, on
       <SheetActions quietLabel={isRunning ? 'Cancel' : 'Close'} onQuietPress={onClose}>
         {!isRunning && (
           <Button
-            label={savedCount > 0 ? `Save the other ${formatNumber(totalCount - savedCount)}` : 'Save to Photos'}
+            label={savedCount > 0 ? `Save the other ${remainingCount}` : 'Save to Photos'}
             icon='tray-arrow-down'
             isBusy={!canStart}
             onPress={() => transfer.start()}
