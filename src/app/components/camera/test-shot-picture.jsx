@@ -1,0 +1,14 @@
+import { Image } from 'expo-image'
+import { StyleSheet } from 'react-native'
+
+import { useTestShotSources } from './use-test-shots.js'
+
+/** Fills its parent with the shot in the look that it was taken in. */
+export function TestShotPicture ({ shot }) {
+  const sources = useTestShotSources(shot.id)
+  return <Image source={sources[shot.look]} contentFit='cover' accessibilityLabel='' style={styles.picture} />
+}
+
+const styles = StyleSheet.create({
+  picture: { flex: 1 }
+})

@@ -1,0 +1,142 @@
+// Every guest session of this phone. A joined event's session runs for as long as the app does, so
+// its queue drains on any screen; any other session runs only while its page is open.
+import AsyncStorage from '@react-native-async-storage/async-storage'
+import { randomUUID } from 'expo-crypto'
+
+import { createGuestSession } from '#shared/guest/session.js'
+import { createStore } from '#shared/store.js'
+
+import { loadDeviceToken } from './device-token.js'
+import { createGuestStorage } from './guest-storage.js'
+import { createGuestTransport } from './guest-transport.js'
+
+const JOIN_CODES_KEY = 'joined-event-codes'
+
+function isSessionRetained (session) {
+  const { screen, guest, rollTiles } = session.getSnapshot()
+  if (screen === 'removed' || screen === 'not_found') return rollTiles.length > 0
+  return guest !== null
+}
+
+/**
+ * The snapshot has `status` ('loading', 'ready' or 'error'), the device's request `headers`, and
+ * `joinedEvents`: `{ joinCode, snapshot }` for each joined event, the last one opened first.
+ */
+export function createGuestSessions ({ serverUrl, files, telemetry }) {
+  const store = createStore({ status: 'loading', headers: null, joinedEvents: [] })
+  const sessions = new Map()
+  const openPageCodes = []
+  let joinCodes = []
+  let transport
+  let isAppActive = true
+  let loading = null
+
+  function publish () {
+    const getJoinedEvent = joinCode => ({ joinCode, snapshot: sessions.get(joinCode).getSnapshot() })
+    store.update({ joinedEvents: joinCodes.map(getJoinedEvent) })
+  }
+
+  function saveJoinCodes (nextJoinCodes) {
+    joinCodes = nextJoinCodes
+    // After a failed write the event is missing from the list, and its link still opens the roll.
+    AsyncStorage.setItem(JOIN_CODES_KEY, JSON.stringify(joinCodes)).catch(() => {})
+    publish()
+  }
+
+  const excludeJoinCode = joinCode => joinCodes.filter(code => code !== joinCode)
+
+  function startSession (joinCode) {
+    const storage = createGuestStorage({ joinCode, files })
+    const session = createGuestSession({
+      joinCode, storage, transport, openStream: transport.openStream, createId: randomUUID, telemetry
+    })
+    sessions.set(joinCode, session)
+    session.subscribe(() => {
+      if (joinCodes.includes(joinCode)) publish()
+      else if (sessions.get(joinCode) === session && isSessionRetained(session)) {
+        saveJoinCodes([joinCode, ...joinCodes])
+      }
+    })
+    updateVisibility()
+    session.start()
+  }
+
+  function updateVisibility () {
+    for (const [joinCode, session] of sessions) {
+      session.setVisible(isAppActive && openPageCodes.includes(joinCode))
+    }
+  }
+
+  function wakeSessions () {
+    for (const session of sessions.values()) session.wake()
+  }
+
+  async function loadSessions () {
+    store.update({ status: 'loading' })
+    try {
+      const headers = { 'X-Device-Token': await loadDeviceToken() }
+      const storedJoinCodes = JSON.parse(await AsyncStorage.getItem(JOIN_CODES_KEY)) ?? []
+      return { headers, storedJoinCodes }
+    } catch (error) {
+      telemetry.reportError('uncaught_error', error)
+      return null
+    }
+  }
+
+  return {
+    subscribe: store.subscribe,
+    getSnapshot: store.getSnapshot,
+
+    async start () {
+      const thisLoad = loadSessions()
+      loading = thisLoad
+      const loaded = await thisLoad
+      if (loading !== thisLoad) return
+      if (!loaded) return store.update({ status: 'error' })
+
+      transport = createGuestTransport({ serverUrl, headers: loaded.headers })
+      loaded.storedJoinCodes.forEach(startSession)
+      joinCodes = loaded.storedJoinCodes
+      publish()
+      store.update({ status: 'ready', headers: loaded.headers })
+    },
+
+    stop () {
+      loading = null
+      for (const session of sessions.values()) session.stop()
+      sessions.clear()
+      joinCodes = []
+      store.update({ status: 'loading' })
+    },
+
+    wake: wakeSessions,
+
+    setAppActive (isActive) {
+      if (isActive === isAppActive) return
+      isAppActive = isActive
+      updateVisibility()
+      if (isActive) wakeSessions()
+    },
+
+    /** Returns the event's session and `close`, for when its page is left. Requires status 'ready'. */
+    open (joinCode) {
+      openPageCodes.push(joinCode)
+      if (sessions.has(joinCode)) updateVisibility()
+      else startSession(joinCode)
+      if (joinCodes.includes(joinCode)) saveJoinCodes([joinCode, ...excludeJoinCode(joinCode)])
+      const session = sessions.get(joinCode)
+
+      function close () {
+        openPageCodes.splice(openPageCodes.indexOf(joinCode), 1)
+        updateVisibility()
+        const isLoadingCache = joinCodes.includes(joinCode) && !session.getSnapshot().event
+        if (openPageCodes.includes(joinCode) || isLoadingCache || isSessionRetained(session)) return
+        session.stop()
+        sessions.delete(joinCode)
+        if (joinCodes.includes(joinCode)) saveJoinCodes(excludeJoinCode(joinCode))
+      }
+
+      return { session, close }
+    }
+  }
+}

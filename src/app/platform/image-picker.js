@@ -1,0 +1,40 @@
+// Takes a photo with the phone's own camera app.
+import * as fs from '@dr.pogodin/react-native-fs'
+import { launchCamera } from 'react-native-image-picker'
+
+import { MAX_PHOTO_EDGE } from '#shared/looks/geometry.js'
+
+import { createServiceError } from './service-error.js'
+
+const ERROR_CODES = { camera_unavailable: 'camera_missing', permission: 'camera_denied' }
+
+export function createImagePicker () {
+  return { captureFrame }
+}
+
+/**
+ * The camera permission must already be granted: on Android the picker does not ask for it.
+ * @returns {Promise<{ base64: string } | null>} A JPEG, or null when the person cancels.
+ */
+async function captureFrame ({ facing }) {
+  const response = await launchCamera({
+    mediaType: 'photo',
+    cameraType: facing,
+    maxWidth: MAX_PHOTO_EDGE,
+    maxHeight: MAX_PHOTO_EDGE,
+    quality: 0.9,
+    includeBase64: true,
+    presentationStyle: 'fullScreen'
+  })
+  if (response.didCancel) return null
+  if (response.errorCode) {
+    throw createServiceError({
+      code: ERROR_CODES[response.errorCode] ?? 'capture_failed',
+      message: `launchCamera failed with ${response.errorCode}: ${response.errorMessage}`
+    })
+  }
+
+  const [{ base64, uri }] = response.assets
+  await fs.unlink(uri)
+  return { base64 }
+}
