@@ -41,18 +41,20 @@ vec3 renderHighlights(vec2 uv) {
 
 // Reads every texel in reach. A sparse kernel would leave copies of each light.
 vec3 renderGlow(vec2 uv) {
-  vec3 sum = vec3(0.0);
-  float weightSum = 0.0;
+  vec4 narrowSum = vec4(0.0);
+  vec4 wideSum = vec4(0.0);
   for (int row = -5; row <= 5; row++) {
     for (int column = -5; column <= 5; column++) {
       vec2 offset = vec2(float(column), float(row));
       float falloff = max(0.0, 1.0 - length(offset) / 6.0);
       vec3 highlight = samplePreviousPass(uv + offset * glowTexel);
-      sum += highlight * highlight * falloff * falloff;
-      weightSum += falloff * falloff;
+      vec4 weighted = vec4(highlight * highlight, 1.0) * falloff;
+      wideSum += weighted;
+      narrowSum += weighted * falloff * falloff * falloff;
     }
   }
-  return sqrt(sum / weightSum);
+  // A small light is far brighter than the white it clips to. A wide area, such as a dress, is not.
+  return sqrt(2.0 * narrowSum.rgb / narrowSum.a / (1.0 + 8.0 * wideSum.rgb / wideSum.a));
 }
 
 // Uses no sin(), whose precision differs between GPUs.
@@ -84,11 +86,11 @@ vec3 renderLook(vec2 uv) {
   light *= light;
   vec2 fromCenter = uv - 0.5;
   light *= 1.0 - vignette * smoothstep(0.06, 0.56, dot(fromCenter, fromCenter));
-  light += glow * glow * glowColor * (1.0 - light);
+  light += glow * glow * glowColor * (1.0 - light) * (1.0 - light);
 
-  // The film's response: exposure with a soft shoulder, an S-curve, and the dyes' casts.
+  // The film's response: a soft shoulder, an S-curve that spares the highlights, the dyes' casts.
   color = sqrt(light * exposure / (1.0 + light * (exposure - 1.0)));
-  color = mix(color, smoothstep(0.0, 1.0, color), contrast);
+  color = mix(color, smoothstep(0.0, 1.0, color), contrast * (1.0 - 0.75 * color));
   color += midtoneShift * 4.0 * color * (1.0 - color);
   color = mix(shadowColor, highlightColor, color);
 
