@@ -1,0 +1,37 @@
+import compression from 'compression'
+import cookieParser from 'cookie-parser'
+import express from 'express'
+
+import { createCallerIdentifier } from '#src/auth/caller.js'
+import { createAuthRouter } from '#src/auth/routes.js'
+import { createEventRouter } from '#src/events/routes.js'
+import { createGuestRouter } from '#src/guests/routes.js'
+import { handleError } from '#src/http/error-handler.js'
+import { createHealthRouter } from '#src/http/health.js'
+import {
+  createRequestLogger, createSecurityHeaders, preventCaching, validateRequest
+} from '#src/http/middleware.js'
+import { createPhotoRouter } from '#src/photos/routes.js'
+import { createStreamRouter } from '#src/streams/routes.js'
+
+export function createApp (services) {
+  const app = express()
+  app.set('trust proxy', services.config.trustedProxyCount)
+  app.set('etag', false)
+
+  app.use(createRequestLogger(services), createSecurityHeaders(services), compression())
+
+  app.use(preventCaching, cookieParser(), createCallerIdentifier(services))
+  app.use(express.json(), validateRequest)
+  app.use(
+    createPhotoRouter(services),
+    createGuestRouter(services),
+    createEventRouter(services),
+    createStreamRouter(services),
+    createAuthRouter(services),
+    createHealthRouter(services)
+  )
+
+  app.use(handleError)
+  return app
+}

@@ -1,0 +1,18 @@
+import { randomInt } from 'node:crypto'
+
+// Without 0, 1, I, L and O, which are mistaken for each other in print.
+const ALPHABET = '23456789ABCDEFGHJKMNPQRSTUVWXYZ'
+const JOIN_CODE_LENGTH = 10
+
+export function createJoinCode () {
+  return Array.from({ length: JOIN_CODE_LENGTH }, () => ALPHABET[randomInt(ALPHABET.length)]).join('')
+}
+
+/** Drops the spaces, hyphens and sentence punctuation that come with a typed or pasted code. */
+export function normalizeJoinCode (value) {
+  return value.toUpperCase().replace(/[^A-Z0-9]/g, '')
+}
+
+export function getJoinUrl ({ config, event }) {
+  return `${config.publicUrl}/j/${event.join_code}`
+}

@@ -1,0 +1,20 @@
+import nodemailer from 'nodemailer'
+
+// A sign-in request waits for the SMTP server, so the library's minutes are too long.
+const SMTP_TIMEOUT_MS = 10_000
+
+export function createMailer ({ config }) {
+  const transport = nodemailer.createTransport({
+    url: config.smtpUrl,
+    connectionTimeout: SMTP_TIMEOUT_MS,
+    greetingTimeout: SMTP_TIMEOUT_MS,
+    socketTimeout: SMTP_TIMEOUT_MS
+  })
+
+  return {
+    /** Resolves once the SMTP server has the mail. `to` is one address, never parsed as a list. */
+    async send ({ to, subject, text, html }) {
+      await transport.sendMail({ from: config.mailFrom, to: { name: '', address: to }, subject, text, html })
+    }
+  }
+}

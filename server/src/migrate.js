@@ -1,0 +1,7 @@
+// Entry point of `npm run migrate`.
+
+import { loadDatabaseUrl, loadOrExit } from '#src/config.js'
+import { migrateDatabase } from '#src/migrations.js'
+
+const names = await migrateDatabase({ databaseUrl: loadOrExit(loadDatabaseUrl) })
+console.log(names.length > 0 ? `Applied ${names.join(', ')}` : 'The database is up to date')
