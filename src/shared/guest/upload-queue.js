@@ -120,6 +120,7 @@ export function createUploadQueue ({ api, shotStore, invitations, tabs, serverCl
 
     // Skips the current backoff, because the network has probably changed.
     retryNow () {
+      failureCountsById.clear()
       retryTimer.reset()
       drain()
     },
