@@ -44,9 +44,7 @@ export function createFakeFiles ({ fetch = globalThis.fetch } = {}) {
       return [...new Set(names)]
     },
     readBase64: async path => btoa(read(path)),
-    readBytes: async path => Uint8Array.from(read(path), character => character.charCodeAt(0)).buffer,
     writeBase64: async ({ path, base64 }) => write(path, atob(base64)),
-    copyFile: async ({ from, to }) => write(to, read(from)),
     appendFile: async ({ from, to }) => write(to, (contents.get(to) ?? '') + read(from)),
     async deleteFile (path) {
       for (const target of [path, ...listDescendants(path)]) contents.delete(target)
@@ -58,6 +56,7 @@ export function createFakeFiles ({ fetch = globalThis.fetch } = {}) {
       return { status: response.status, headers: Object.fromEntries(response.headers) }
     },
 
+    readBytes: async path => Uint8Array.from(read(path), character => character.charCodeAt(0)).buffer,
     listAllPaths: () => [...contents.keys()],
     setFreeBytes (bytes) { freeBytes = bytes }
   }

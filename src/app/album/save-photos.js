@@ -65,7 +65,7 @@ export async function clearSavedMarkers ({ files, photos }) {
   for (const photo of photos) await files.deleteFile(`${getMarkerDirectory(files)}/${photo.id}`)
 }
 
-async function assertPermission (photoLibrary) {
+export async function assertPermission (photoLibrary) {
   if (!await photoLibrary.requestPermission()) {
     throw createServiceError({ code: 'photo_library_denied', message: 'Photo library permission denied' })
   }

@@ -17,20 +17,11 @@ export function createFiles () {
     getFileSize: async path => await fs.exists(path) ? Number((await fs.stat(path)).size) : 0,
     listFiles: async directory => await fs.exists(directory) ? fs.readdir(directory) : [],
     readBase64: path => fs.readFile(path, 'base64'),
-    readBytes,
     writeBase64,
-    copyFile,
     appendFile,
     deleteFile,
     download
   }
-}
-
-async function readBytes (path) {
-  const characters = await fs.readFile(path, 'ascii')
-  const bytes = new Uint8Array(characters.length)
-  for (let index = 0; index < bytes.length; index++) bytes[index] = characters.charCodeAt(index)
-  return bytes.buffer
 }
 
 // The rename keeps a crash from leaving a truncated file at `path`.
@@ -40,12 +31,6 @@ async function writeBase64 ({ path, base64 }) {
   await fs.writeFile(temporaryPath, base64, 'base64')
   await deleteFile(path)
   await fs.moveFile(temporaryPath, path)
-}
-
-async function copyFile ({ from, to }) {
-  await createParentDirectory(to)
-  await deleteFile(to)
-  await fs.copyFile(from, to)
 }
 
 async function appendFile ({ from, to }) {

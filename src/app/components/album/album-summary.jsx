@@ -37,5 +37,5 @@ const styles = StyleSheet.create({
   summary: { paddingHorizontal: spacing.page },
   countdown: { marginBottom: spacing.md },
   countRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  count: { flex: 1 }
+  count: { flex: 1, minWidth: 0 }
 })

@@ -1,6 +1,6 @@
 import { FlashList } from '@shopify/flash-list'
 import { useCallback, useMemo, useRef, useState } from 'react'
-import { StyleSheet, View } from 'react-native'
+import { ScrollView, StyleSheet, View } from 'react-native'
 
 import { Icon } from '#app/components/common/icon.jsx'
 import { Text } from '#app/components/common/text.jsx'
@@ -71,6 +71,9 @@ export function PhotoGrid ({
     listRef.current.scrollToIndex({ index })
   }
 
+  if (rows.length === 0) {
+    return <ScrollView contentContainerStyle={styles.emptyContent}>{header}{empty}</ScrollView>
+  }
   return (
     <View style={styles.grid}>
       <FlashList
@@ -81,7 +84,6 @@ export function PhotoGrid ({
         getItemType={getRowType}
         stickyHeaderIndices={canJump ? headingIndices : undefined}
         ListHeaderComponent={header}
-        ListEmptyComponent={empty}
         contentContainerStyle={{ paddingBottom: bottomInset }}
         refreshing={isRefreshing}
         onRefresh={onRefresh}
@@ -109,6 +111,7 @@ function TimeHeading ({ title, onPress }) {
 
 const styles = StyleSheet.create({
   grid: { flex: 1 },
+  emptyContent: { flexGrow: 1 },
   row: { flexDirection: 'row', gap: TILE_GAP, paddingBottom: TILE_GAP },
   heading: { paddingHorizontal: spacing.page, paddingTop: spacing.md, paddingBottom: spacing.sm },
   jumpHeading: {

@@ -108,7 +108,7 @@ function useFadeInStyle () {
 
 const styles = StyleSheet.create({
   header: { minHeight: 54, flexDirection: 'row', alignItems: 'center', paddingHorizontal: spacing.sm },
-  fill: { flex: 1 },
+  fill: { flex: 1, minWidth: 0 },
   caption: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingBottom: spacing.md },
   actions: { flexDirection: 'row', gap: spacing.xs }
 })

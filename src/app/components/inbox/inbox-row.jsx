@@ -91,7 +91,7 @@ const useStyles = createThemedStyles(colors => ({
     justifyContent: 'center',
     backgroundColor: colors.backgroundSecondary
   },
-  text: { flex: 1 },
+  text: { flex: 1, minWidth: 0 },
   skeletonLines: { gap: spacing.sm },
   mark: { width: spacing.sm, height: spacing.sm },
   unreadMark: { backgroundColor: colors.accent }
