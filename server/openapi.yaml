@@ -252,6 +252,15 @@ paths:
         '201': { $ref: '#/components/responses/RecoveryLink' }
         default: { $ref: '#/components/responses/Error' }
 
+  /j:
+    get:
+      operationId: redirectToGuestPage
+      summary: The target of the landing page's form
+      security: []
+      parameters:
+        - { name: code, in: query, description: A join code or a join link., schema: { type: string } }
+      responses:
+        '302': { description: To the guest page. }
   /j/{join_code}:
     parameters:
       - $ref: '#/components/parameters/JoinCode'
@@ -503,8 +512,8 @@ paths:
       - $ref: '#/components/parameters/EventId'
     get:
       operationId: getExport
-      summary: The current export. 404 when there is none
-      description: 202 until it is ready. 403 `album_locked`.
+      summary: The current export. 404 when there is none, or it has expired
+      description: 202 until it is ready; a stale file is rebuilt. 403 `album_locked`; 409 `album_empty`.
       responses:
         '200': { $ref: '#/components/responses/Export' }
         '202': { $ref: '#/components/responses/Export' }
@@ -526,13 +535,21 @@ paths:
     get:
       operationId: downloadExport
       summary: The ZIP, for anyone with the link
-      description: Supports `Range`. 503 with `Retry-After` while it builds; 410 once expired.
+      description: |
+        Supports `Range`; resume with the `ETag` in `If-Range`. 503 `export_building` with
+        `Retry-After` while it builds, 503 `export_failed`, 410 `export_expired`, 403
+        `album_locked`, 409 `album_empty`. A browser gets these as a page.
       security: []
       responses:
         '200': { $ref: '#/components/responses/Archive' }
         '206': { $ref: '#/components/responses/Archive' }
         '304': { $ref: '#/components/responses/NotModified' }
-        default: { $ref: '#/components/responses/Error' }
+        default:
+          description: A refusal or a failure.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Error' }
+            text/html: {}
 
   /inbox:
     get:
@@ -693,6 +710,15 @@ paths:
     get:
       operationId: getAccountDeletionPage
       summary: How to delete an account
+      security: []
+      responses:
+        '200': { $ref: '#/components/responses/Page' }
+  /events/{event_id}/album:
+    parameters:
+      - $ref: '#/components/parameters/EventId'
+    get:
+      operationId: getOpenAlbumPage
+      summary: What the album-ready mail's link shows where the app is not installed
       security: []
       responses:
         '200': { $ref: '#/components/responses/Page' }

@@ -1,7 +1,8 @@
+import { createPublicKey } from 'node:crypto'
 import path from 'node:path'
 import { fileURLToPath } from 'node:url'
 
-import { cleanEnv, EnvError, host, makeValidator, port, str } from 'envalid'
+import { cleanEnv, email, EnvError, host, makeValidator, port, str } from 'envalid'
 
 const MIN_SECRET_KEY_LENGTH = 32
 const LOG_LEVELS = ['trace', 'debug', 'info', 'warn', 'error', 'fatal', 'silent']
@@ -40,6 +41,27 @@ const proxyCount = createValidator(
   Number
 )
 const positiveInteger = createValidator('a positive integer', value => /^[1-9]\d*$/.test(value), Number)
+const appId = createValidator('an identifier such as app.unspool', value => /^[\w-]+(\.[\w-]+)+$/.test(value))
+const teamId = createValidator('10 capital letters and digits', value => /^[A-Z\d]{10}$/.test(value))
+
+const splitList = value => value.split(',').map(item => item.trim()).filter(Boolean)
+const emailList = createValidator(
+  'email addresses separated by commas',
+  value => splitList(value).every(item => /^\S+@\S+$/.test(item)),
+  value => splitList(value.toLowerCase())
+)
+const fingerprintList = createValidator(
+  'SHA-256 fingerprints (AA:BB:...) separated by commas',
+  value => splitList(value).every(item => /^[\da-f]{2}(:[\da-f]{2}){31}$/i.test(item)),
+  value => splitList(value.toUpperCase())
+)
+const publicKey = makeValidator(value => {
+  try {
+    return createPublicKey({ key: Buffer.from(value, 'base64'), format: 'der', type: 'spki' })
+  } catch {
+    throw new EnvError('must be a public key in base64, as the Play Console shows it')
+  }
+})
 
 export class ConfigError extends Error {}
 
@@ -50,11 +72,38 @@ function throwConfigError ({ errors }) {
 }
 
 function readSettings (environment, validators) {
-  return cleanEnv(environment, validators, { reporter: throwConfigError })
+  // A settings file leaves an optional setting empty as often as it leaves it out.
+  const givenSettings = Object.fromEntries(Object.entries(environment).filter(([, value]) => value !== ''))
+  return cleanEnv(givenSettings, validators, { reporter: throwConfigError })
 }
 
 export function loadDatabaseUrl (environment) {
   return readSettings(environment, { DATABASE_URL: databaseUrl() }).DATABASE_URL
+}
+
+// Each of these settings has no effect without the other one.
+const PREREQUISITES = {
+  APP_STORE_SANDBOX_HOSTS: 'APP_STORE_BUNDLE_ID',
+  APPLE_TEAM_ID: 'APP_STORE_BUNDLE_ID',
+  PLAY_STORE_PUBLIC_KEY: 'PLAY_STORE_PACKAGE_NAME',
+  ANDROID_CERTIFICATE_FINGERPRINTS: 'PLAY_STORE_PACKAGE_NAME'
+}
+
+/** A part whose settings are absent is undefined. */
+function buildStoreConfig (settings) {
+  for (const [name, prerequisite] of Object.entries(PREREQUISITES)) {
+    if (settings[name] && !settings[prerequisite]) {
+      throw new ConfigError(`${prerequisite} is required when ${name} is set`)
+    }
+  }
+  const { APP_STORE_BUNDLE_ID: bundleId, PLAY_STORE_PACKAGE_NAME: packageName } = settings
+  const { PLAY_STORE_PUBLIC_KEY: publicKey, ANDROID_CERTIFICATE_FINGERPRINTS: fingerprints } = settings
+  return {
+    appStore: bundleId && { bundleId, sandboxHostEmails: settings.APP_STORE_SANDBOX_HOSTS ?? [] },
+    playStore: publicKey && { packageName, publicKey },
+    iosAppId: settings.APPLE_TEAM_ID && `${settings.APPLE_TEAM_ID}.${bundleId}`,
+    androidApp: fingerprints && { packageName, certificateFingerprints: fingerprints }
+  }
 }
 
 /** Throws a ConfigError that names every missing or invalid setting. */
@@ -71,7 +120,15 @@ export function loadConfig (environment) {
     HOST: host({ default: '127.0.0.1' }),
     TRUST_PROXY: proxyCount({ default: 0 }),
     LOG_LEVEL: str({ choices: LOG_LEVELS, default: 'info' }),
-    GUEST_PAGE_DIRECTORY: directory({ default: DEFAULT_GUEST_PAGE_DIRECTORY })
+    GUEST_PAGE_DIRECTORY: directory({ default: DEFAULT_GUEST_PAGE_DIRECTORY }),
+    OPERATOR_NAME: str({ default: 'Unspool' }),
+    SUPPORT_EMAIL: email({ default: undefined }),
+    APP_STORE_BUNDLE_ID: appId({ default: undefined }),
+    APP_STORE_SANDBOX_HOSTS: emailList({ default: undefined }),
+    APPLE_TEAM_ID: teamId({ default: undefined }),
+    PLAY_STORE_PACKAGE_NAME: appId({ default: undefined }),
+    PLAY_STORE_PUBLIC_KEY: publicKey({ default: undefined }),
+    ANDROID_CERTIFICATE_FINGERPRINTS: fingerprintList({ default: undefined })
   })
 
   return {
@@ -87,7 +144,10 @@ export function loadConfig (environment) {
     host: settings.HOST,
     trustedProxyCount: settings.TRUST_PROXY,
     logLevel: settings.LOG_LEVEL,
-    guestPageDirectory: settings.GUEST_PAGE_DIRECTORY
+    guestPageDirectory: settings.GUEST_PAGE_DIRECTORY,
+    operatorName: settings.OPERATOR_NAME,
+    supportEmail: settings.SUPPORT_EMAIL ?? settings.MAIL_FROM.match(/[^\s<]+@[^\s>]+/g).at(-1),
+    ...buildStoreConfig(settings)
   }
 }
 

@@ -5,13 +5,20 @@ import { systemClock } from '#src/clock.js'
 import { loadConfig, loadOrExit } from '#src/config.js'
 import { startHttpServer, stopOnSignal, stopServer } from '#src/lifecycle.js'
 import { createLogger } from '#src/logger.js'
+import { createPushGateway } from '#src/notifications/push-gateway.js'
+import { createReceiptVerifier } from '#src/payments/receipt-verifier.js'
 import { createCoreServices } from '#src/services.js'
 import { createWorkerTasks } from '#src/worker/tasks.js'
 import { createWorker } from '#src/worker/worker.js'
 
 const config = loadOrExit(loadConfig)
 const logger = createLogger({ level: config.logLevel })
-const services = await createCoreServices({ config, logger, clock: systemClock })
+const coreServices = await createCoreServices({ config, logger, clock: systemClock })
+const services = {
+  ...coreServices,
+  pushGateway: createPushGateway(coreServices),
+  receiptVerifier: createReceiptVerifier({ appStore: config.appStore, playStore: config.playStore })
+}
 
 const httpServer = await startHttpServer({ app: createApp(services), port: config.port, host: config.host })
 const worker = createWorker({ tasks: createWorkerTasks(services), logger })

@@ -3,6 +3,9 @@
 import fs from 'node:fs/promises'
 import path from 'node:path'
 
+// Holds several photos, so that an archive's reads and writes overlap.
+const WRITE_BUFFER_BYTES = 4 * 1024 * 1024
+
 /** Everything under this key is erased with the event. */
 export function getEventKey (eventId) {
   return `events/${eventId}`
@@ -57,6 +60,21 @@ export async function createStorage ({ directory }) {
       const failure = results.find(result => result.status === 'rejected')
       if (failure) throw failure.reason
       await syncDirectory(parentDirectory)
+    },
+
+    /** The stream closes once the new file is synced. */
+    async createWriteStream (key) {
+      await createDirectoryDurably(path.dirname(getPath(key)))
+      const handle = await fs.open(getPath(key), 'wx', 0o640)
+      return handle.createWriteStream({ flush: true, highWaterMark: WRITE_BUFFER_BYTES })
+    },
+
+    read (key) {
+      return fs.readFile(getPath(key))
+    },
+
+    exists (key) {
+      return fs.access(getPath(key)).then(() => true, () => false)
     },
 
     /** Removes a file or a directory tree. A missing key is not an error. */

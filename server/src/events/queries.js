@@ -20,6 +20,10 @@ export async function lockHostEvent (client, { eventId, hostId }) {
     `SELECT * FROM events WHERE id = $1 AND host_id = $2 ${LOCK}`, [eventId, hostId]))
 }
 
+export function findEvent (database, eventId) {
+  return queryRow(database, 'SELECT * FROM events WHERE id = $1', [eventId])
+}
+
 /** Resolves to undefined when the event does not exist. */
 export function lockEvent (client, eventId) {
   return queryRow(client, `SELECT * FROM events WHERE id = $1 ${LOCK}`, [eventId])

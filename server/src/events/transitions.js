@@ -3,6 +3,7 @@
 import { withTransaction } from '#src/database.js'
 import { listDueEventIds, lockEvent, updateEventState } from '#src/events/queries.js'
 import { resolveEventState } from '#src/events/state.js'
+import { enqueueAlbumReady } from '#src/notifications/album-ready.js'
 import { publishInvalidations } from '#src/streams/publish.js'
 
 const STATE_ORDER = ['draft', 'live', 'ended', 'revealed']
@@ -16,6 +17,7 @@ export async function persistEventState (client, { event, now }) {
   if (STATE_ORDER.indexOf(state) <= STATE_ORDER.indexOf(event.state)) return
 
   await updateEventState(client, { eventId: event.id, state })
+  if (state === 'revealed') await enqueueAlbumReady(client, { event, now })
   const resources = state === 'revealed' ? ['event', 'photos'] : ['event']
   await publishInvalidations(client, { event, host: resources, guests: resources })
 }

@@ -13,8 +13,8 @@ export function createMailer ({ config }) {
 
   return {
     /** Resolves once the SMTP server has the mail. `to` is one address, never parsed as a list. */
-    async send ({ to, subject, text, html }) {
-      await transport.sendMail({ from: config.mailFrom, to: { name: '', address: to }, subject, text, html })
+    async send ({ to, ...content }) {
+      await transport.sendMail({ from: config.mailFrom, to: { name: '', address: to }, ...content })
     }
   }
 }

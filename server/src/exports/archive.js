@@ -1,0 +1,28 @@
+// Streams a ZIP of stored entries. One photo is in memory at a time; ZIP64 applies past 4 GiB.
+
+import { once } from 'node:events'
+import { pipeline } from 'node:stream/promises'
+import { promisify } from 'node:util'
+
+import ZipStream from 'zip-stream'
+
+/**
+ * Writes `entries`, an iterable of `{name, date, content}`, to the stream `output`.
+ * ZIP times have no zone: an entry gets the UTC fields of `date`.
+ */
+export async function writeArchive ({ entries, output }) {
+  const archive = new ZipStream({ store: true })
+  const appendEntry = promisify(archive.entry).bind(archive)
+
+  async function appendEntries () {
+    for await (const { name, date, content } of entries) {
+      if (archive.destroyed) return
+      await appendEntry(content, { name, date })
+      if (archive.writableNeedDrain) await once(archive, 'drain')
+    }
+    archive.finalize()
+  }
+
+  appendEntries().catch(error => archive.destroy(error))
+  await pipeline(archive, output)
+}

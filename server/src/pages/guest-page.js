@@ -1,0 +1,57 @@
+// Serves the built guest page, with the link preview that chat apps read without running scripts.
+
+import { readFile } from 'node:fs/promises'
+import path from 'node:path'
+
+import express, { Router } from 'express'
+
+import { getJoinUrl, normalizeJoinCode } from '#src/events/join-code.js'
+import { findEventByJoinCode } from '#src/events/queries.js'
+import { html } from '#src/html.js'
+
+const HEAD_MARKER = '<!--head-->'
+const UNKNOWN_EVENT_HEAD = html`<title>Unspool</title>`
+
+function renderEventHead ({ config, event }) {
+  const description = `You’re invited to shoot. ${event.shots_per_guest} shots each, no app needed.`
+  return html`<title>${event.name}</title>
+    <meta name="description" content="${description}">
+    <meta property="og:type" content="website">
+    <meta property="og:site_name" content="Unspool">
+    <meta property="og:title" content="${event.name}">
+    <meta property="og:description" content="${description}">
+    <meta property="og:url" content="${getJoinUrl({ config, event })}">
+    <meta property="og:image" content="${config.publicUrl}/link-preview.jpg">
+    <meta name="twitter:card" content="summary_large_image">`
+}
+
+export function createGuestPageRouter ({ config, database }) {
+  const router = Router()
+  const directory = config.guestPageDirectory
+
+  // The target of the landing page's form. A pasted join link works as well as its code.
+  router.get('/j', (request, response) => {
+    const joinCode = normalizeJoinCode(String(request.query.code ?? '').split(/\/j\//i).at(-1))
+    response.redirect(joinCode ? `/j/${joinCode}` : '/')
+  })
+
+  router.get('/j/:joinCode', async (request, response) => {
+    const event = await findEventByJoinCode(database, request.params.joinCode)
+    const template = await readFile(path.join(directory, 'index.html'), 'utf8')
+    const head = event ? renderEventHead({ config, event }) : UNKNOWN_EVENT_HEAD
+    response
+      .status(event ? 200 : 404)
+      .set({ 'Cache-Control': 'private, no-cache', 'X-Robots-Tag': 'noindex' })
+      // A replacement function, because a string would expand `$&` in an event's name.
+      .send(template.replace(HEAD_MARKER, () => String(head)))
+  })
+
+  router.use('/assets', express.static(path.join(directory, 'assets'), { immutable: true, maxAge: '1y' }))
+  router.get('/:name.:extension', express.static(directory, {
+    index: false,
+    redirect: false,
+    setHeaders: response => response.set('Cache-Control', 'no-cache')
+  }))
+
+  return router
+}

@@ -1,0 +1,36 @@
+// What a person sees at a download link that has no file to give.
+
+import { html } from '#src/html.js'
+import { renderSitePage } from '#src/pages/site-layout.js'
+
+export const EXPORT_ERROR_MESSAGES = {
+  export_building: {
+    title: 'Packing your album',
+    text: 'Keep this page open. The download starts by itself when the file is ready.'
+  },
+  export_failed: {
+    title: 'We couldn’t pack this album',
+    text: 'The photos are safe. The host can make a new link with Download as one file in the app.'
+  },
+  export_expired: {
+    title: 'This link has expired',
+    text: 'Links last 7 days. The host can make a new one with Download as one file in the app.'
+  },
+  album_locked: {
+    title: 'This album is still developing',
+    text: 'Come back after the reveal.'
+  },
+  album_empty: {
+    title: 'This album is empty',
+    text: 'There are no photos in it to download.'
+  },
+  not_found: {
+    title: 'This link doesn’t work',
+    text: 'Check that you copied all of it, or ask the host to send it again.'
+  }
+}
+
+export function renderExportErrorPage (code) {
+  const { title, text } = EXPORT_ERROR_MESSAGES[code]
+  return renderSitePage({ title, body: html`<h1>${title}</h1><p class="lead">${text}</p>` })
+}
