@@ -119,10 +119,8 @@ function GuestPhotos ({ event, guest, photosQuery, onOpenPhoto }) {
 
   function renderEmpty () {
     if (album) {
-      const message = `Photos that ${guest.display_name} takes show up here.`
-      return (
-        <EmptyState title='No photos' message={event.state === 'live' && message} style={styles.state} />
-      )
+      const message = event.state === 'live' ? 'Their shots show up here as they’re taken.' : null
+      return <EmptyState title='No photos' message={message} style={styles.state} />
     }
     return error ? <ErrorState error={error} onRetry={refetch} style={styles.state} /> : <PhotoGridSkeleton />
   }
@@ -133,6 +131,7 @@ function GuestPhotos ({ event, guest, photosQuery, onOpenPhoto }) {
       imageHeaders={headers}
       header={<GuestSummary event={event} guest={guest} />}
       empty={renderEmpty()}
+      hasHeadings={false}
       onOpenPhoto={onOpenPhoto}
     />
   )

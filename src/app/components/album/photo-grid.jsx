@@ -24,12 +24,15 @@ const getRowType = row => row.type
  * the photos sharpen in order the first time that they are unlocked.
  */
 export function PhotoGrid ({
-  photos, imageHeaders, onOpenPhoto, header, empty, revealKey, isRefreshing, onRefresh, bottomInset = 0
+  photos, imageHeaders, onOpenPhoto, header, empty, revealKey, hasHeadings = true, bottomInset = 0
 }) {
   const listRef = useRef(null)
   const tileSize = useTileSize()
   const [isJumpSheetOpen, setIsJumpSheetOpen] = useState(false)
-  const rows = useMemo(() => groupAlbumRows({ photos, columnCount: COLUMN_COUNT }), [photos])
+  const rows = useMemo(
+    () => (hasHeadings ? groupAlbumRows({ photos, columnCount: COLUMN_COUNT }) : splitIntoRows(photos)),
+    [photos, hasHeadings]
+  )
   const headingIndices = useMemo(
     () => rows.flatMap((row, index) => (row.type === 'heading' ? [index] : [])),
     [rows]
@@ -85,8 +88,6 @@ export function PhotoGrid ({
         stickyHeaderIndices={canJump ? headingIndices : undefined}
         ListHeaderComponent={header}
         contentContainerStyle={{ paddingBottom: bottomInset }}
-        refreshing={isRefreshing}
-        onRefresh={onRefresh}
       />
       <JumpSheet
         isOpen={isJumpSheetOpen}
@@ -96,6 +97,14 @@ export function PhotoGrid ({
       />
     </View>
   )
+}
+
+function splitIntoRows (photos) {
+  return Array.from({ length: Math.ceil(photos.length / COLUMN_COUNT) }, (_, rowIndex) => {
+    const startIndex = rowIndex * COLUMN_COUNT
+    const rowPhotos = photos.slice(startIndex, startIndex + COLUMN_COUNT)
+    return { type: 'photos', key: rowPhotos[0].id, photos: rowPhotos, startIndex }
+  })
 }
 
 function TimeHeading ({ title, onPress }) {

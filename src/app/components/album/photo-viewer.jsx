@@ -109,6 +109,6 @@ function useFadeInStyle () {
 const styles = StyleSheet.create({
   header: { minHeight: 54, flexDirection: 'row', alignItems: 'center', paddingHorizontal: spacing.sm },
   fill: { flex: 1, minWidth: 0 },
-  caption: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingBottom: spacing.md },
+  caption: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingBottom: spacing.xs },
   actions: { flexDirection: 'row', gap: spacing.xs }
 })

@@ -101,7 +101,7 @@ function DownloadView ({ albumExport, download, onShareFile, onClose, children }
       />
       <Text variant='secondary'>
         {`${formatCount(albumExport.photo_count, 'photo')} in the order they were taken. ` +
-          `The link works until ${formatDate(albumExport.expires_at)}, for anyone who has it.`}
+          `The link works for anyone until ${formatDate(albumExport.expires_at)}.`}
       </Text>
       <FieldError message={error && describeError(error)} />
       <SheetActions quietLabel={status === 'pending' ? 'Cancel' : 'Close'} onQuietPress={onClose}>

@@ -114,8 +114,8 @@ function SavedView ({ totalCount, onSaveAgain, onClose }) {
     <>
       <ProgressPanel label='All saved' detail={`${count} / ${count}`} fraction={1} />
       <Text variant='secondary'>Find them in your photo library, on the day they were taken.</Text>
-      <SheetActions quietLabel='Save a second copy' onQuietPress={onSaveAgain}>
-        <Button label='Done' onPress={() => onClose()} />
+      <SheetActions quietLabel='Done' onQuietPress={onClose}>
+        <Button label='Save a second copy' variant='secondary' onPress={onSaveAgain} />
       </SheetActions>
     </>
   )

@@ -28,7 +28,7 @@ export function GuestSummary ({ event, guest }) {
 }
 
 const styles = StyleSheet.create({
-  summary: { gap: spacing.md, paddingHorizontal: spacing.page, paddingBottom: spacing.sm },
+  summary: { gap: spacing.md, paddingHorizontal: spacing.page, paddingBottom: spacing.lg },
   countRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   details: { flex: 1 }
 })
