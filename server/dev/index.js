@@ -68,6 +68,8 @@ const httpServer = await startHttpServer({ app, port: config.port, host: config.
 await printAddresses(services)
 const worker = createWorker({ tasks: createWorkerTasks(services), logger })
 worker.start()
+// The root `npm run dev` waits for this before it starts Metro.
+process.send?.('ready')
 
 await stopOnSignal(() => stopServer({ httpServer, worker, services }))
 await mailCatcher.stop()

@@ -1,4 +1,4 @@
-export const COALESCE_INTERVAL_MS = 500
+const COALESCE_INTERVAL_MS = 500
 
 /**
  * Sends an invalidation at once. Those that follow within the interval are merged into one per

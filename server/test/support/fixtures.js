@@ -13,6 +13,7 @@ import { getImageKey, IMAGE_SIZES } from '#src/photos/image-keys.js'
 import { processImage } from '#src/photos/images.js'
 import { getEventKey } from '#src/storage.js'
 import { createToken } from '#src/tokens.js'
+import { waitUntil } from '#test/support/wait-until.js'
 
 function getSuccessBody (response) {
   assert.ok(response.status < 300, `fixture request returned ${response.status}: ${JSON.stringify(response.body)}`)
@@ -56,7 +57,7 @@ function storeSampleImages (storage, event) {
 /** Adds guests with full rolls directly, spread between the event's start and now. */
 async function insertPhotos ({ database, storage, clock }, event, { guestCount, shotsPerGuest }) {
   const samples = await storeSampleImages(storage, event)
-  const photoDirectoryKey = `${getEventKey(event.id)}/photos`
+  const directoryKey = `${getEventKey(event.id)}/photos`
   const photos = await queryRows(database, `
     WITH guest AS (
       INSERT INTO guests (event_id, display_name, device_token_hash, shots_used, joined_at)
@@ -77,9 +78,9 @@ async function insertPhotos ({ database, storage, clock }, event, { guestCount, 
     FROM shot, jsonb_to_record($6::jsonb -> (number % jsonb_array_length($6::jsonb)))
       AS sample (width integer, height integer, bytes integer)
     RETURNING storage_key, bytes`,
-  [event.id, guestCount, shotsPerGuest, event.starts_at, clock.now(), JSON.stringify(samples), photoDirectoryKey])
+  [event.id, guestCount, shotsPerGuest, event.starts_at, clock.now(), JSON.stringify(samples), directoryKey])
 
-  await fs.mkdir(storage.getPath(photoDirectoryKey), { recursive: true })
+  await fs.mkdir(storage.getPath(directoryKey), { recursive: true })
   for (const size of IMAGE_SIZES) {
     await Promise.all(photos.map(photo => fs.link(
       storage.getPath(getImageKey(samples.find(sample => sample.bytes === photo.bytes).key, size)),
@@ -146,6 +147,10 @@ export function createFixtures ({ client, services }) {
     return keys.filter((key, index) => stats[index]?.isFile()).sort()
   }
 
+  async function listEventFiles (event) {
+    return (await listStoredFiles()).filter(key => key.includes(event.id))
+  }
+
   return {
     createHost,
     createEvent,
@@ -155,6 +160,8 @@ export function createFixtures ({ client, services }) {
     addPhoto,
     addPhotos,
     listStoredFiles,
+    listEventFiles,
+    waitForStoredFile: event => waitUntil(async () => (await listEventFiles(event))[0]),
     insertPhotos: (event, options) => insertPhotos(services, event, options),
     getEvent: event => sendForEvent(event, 'GET', ''),
     updateEvent: (event, changes) => sendForEvent(event, 'PATCH', '', changes),
