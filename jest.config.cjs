@@ -10,6 +10,8 @@ module.exports = {
   roots: ['<rootDir>/test/app'],
   testEnvironment: '<rootDir>/test/app/support/environment.cjs',
   resolver: 'react-native-worklets/jest/resolver.js',
+  // Metro resolves this package to its source too; the compiled copy breaks the worklets plugin.
+  moduleNameMapper: { '^@gorhom/bottom-sheet$': '<rootDir>/node_modules/@gorhom/bottom-sheet/src/index.ts' },
   setupFiles: [
     'react-native-gesture-handler/jestSetup.js',
     '@shopify/react-native-skia/jestSetup.js',

@@ -12,6 +12,7 @@ import { SessionProvider, useSession } from '#app/api/session.jsx'
 import { HostStreamProvider } from '#app/api/stream.jsx'
 import { TelemetryProvider } from '#app/api/telemetry.jsx'
 import { AppRoutes } from '#app/app-routes.jsx'
+import { useTestShotCleanup } from '#app/components/camera/use-test-shots.js'
 import { FlashMessages } from '#app/components/common/flash-messages.jsx'
 import { ErrorBoundary } from '#app/components/layout/error-boundary.jsx'
 import { ScreenStack } from '#app/components/layout/screen-stack.jsx'
@@ -82,6 +83,7 @@ function Screens () {
 function HostTasks () {
   useHostNotifications()
   usePurchaseRecovery()
+  useTestShotCleanup()
   return null
 }
 

@@ -61,13 +61,18 @@ export function useEventTransition ({ eventId, transition }) {
   return useEventMutation(client => client.post(`/events/${eventId}/${transition}`))
 }
 
-export function useDeleteEvent (eventId) {
+/**
+ * `onDeleted` runs even when the caller has unmounted, which happens if the stream reports the
+ * deletion before the response arrives.
+ */
+export function useDeleteEvent ({ eventId, onDeleted }) {
   const client = useApiClient()
   const queryClient = useQueryClient()
 
   return useMutation({
     mutationFn: () => client.delete(`/events/${eventId}`),
     onSuccess: () => {
+      onDeleted()
       queryClient.setQueryData(EVENTS_KEY, events => events?.filter(event => event.id !== eventId))
       queryClient.removeQueries({ predicate: query => query.queryKey[1] === eventId })
       queryClient.invalidateQueries({ queryKey: ['inbox'] })

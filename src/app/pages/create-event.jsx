@@ -1,3 +1,136 @@
+import { useState } from 'react'
+import { useNavigate } from 'react-router-native'
+
+import { describeError } from '#app/api/errors.js'
+import { useCreateEvent } from '#app/api/events.js'
+import { FREE_TIER, useTierPrice } from '#app/api/payments.js'
+import { PurchasePanel } from '#app/components/billing/purchase-panel.jsx'
+import { TierField } from '#app/components/billing/tier-field.jsx'
+import { ConfirmSheet } from '#app/components/common/confirm-sheet.jsx'
+import { FieldError } from '#app/components/common/field.jsx'
+import { StepButtons } from '#app/components/common/step-buttons.jsx'
+import { Text } from '#app/components/common/text.jsx'
+import { Page } from '#app/components/layout/page.jsx'
+import { RULE_SECTIONS } from '#app/components/rules/rule-sections.js'
+import { ReviewStep } from '#app/components/wizard/review-step.jsx'
+import { REVIEW_STEP_INDEX, SIZE_STEP_INDEX, useWizard } from '#app/components/wizard/use-wizard.js'
+import { WizardHeader } from '#app/components/wizard/wizard-header.jsx'
+import { useBackHandler } from '#app/hooks/use-back-handler.js'
+import { useGoBack } from '#app/hooks/use-screen.js'
+import { useTelemetry } from '#app/hooks/use-telemetry.js'
+import { buildEventPath } from '#app/routes.js'
+
+const STEP_COUNT = REVIEW_STEP_INDEX + 1
+
 export function CreateEventPage () {
-  return null
+  const navigate = useNavigate()
+  // A paid event is created first, at the free tier, and the purchase then raises its tier.
+  const [purchase, setPurchase] = useState()
+  const openDashboard = event => navigate(buildEventPath({ eventId: event.id }), { replace: true })
+
+  function handleCreated ({ event, tier }) {
+    if (tier === FREE_TIER) openDashboard(event)
+    else setPurchase({ event, tier })
+  }
+
+  if (!purchase) return <Questions onCreated={handleCreated} />
+
+  const finish = () => openDashboard(purchase.event)
+  const header = <WizardHeader stepNumber={STEP_COUNT} stepCount={STEP_COUNT} onClose={finish} />
+  return <PurchasePanel event={purchase.event} tier={purchase.tier} header={header} onDone={finish} />
+}
+
+function Questions ({ onCreated }) {
+  const goBack = useGoBack()
+  const telemetry = useTelemetry()
+  const wizard = useWizard()
+  const createEvent = useCreateEvent()
+  const [isDiscarding, setIsDiscarding] = useState(false)
+  const { rules, tier, stepIndex } = wizard
+  const price = useTierPrice({ fromTier: FREE_TIER, tier })
+  const isReview = stepIndex === REVIEW_STEP_INDEX
+
+  function closeWizard () {
+    if (wizard.hasAnswers) setIsDiscarding(true)
+    else goBack()
+  }
+
+  useBackHandler(stepIndex > 0 ? wizard.goToPreviousStep : closeWizard)
+
+  function submitEvent () {
+    if (!wizard.validateSteps()) return
+
+    createEvent.mutate({ ...rules, time_zone: Intl.DateTimeFormat().resolvedOptions().timeZone }, {
+      onSuccess: event => {
+        telemetry.report('event_created')
+        onCreated({ event, tier })
+      }
+    })
+  }
+
+  const createLabel = tier === FREE_TIER ? 'Create event' : `Pay ${price ?? ''}`.trim()
+  const footer = (
+    <>
+      <FieldError message={isReview && createEvent.error && describeError(createEvent.error)} />
+      <StepButtons
+        nextLabel={isReview ? createLabel : 'Continue'}
+        isBusy={createEvent.isPending}
+        onBack={stepIndex > 0 ? wizard.goToPreviousStep : undefined}
+        onNext={isReview ? submitEvent : wizard.goToNextStep}
+      />
+    </>
+  )
+
+  // The key starts each step scrolled to its top.
+  return (
+    <>
+      <Page
+        key={stepIndex}
+        header={<WizardHeader stepNumber={stepIndex + 1} stepCount={STEP_COUNT} onClose={closeWizard} />}
+        footer={footer}
+      >
+        <Step wizard={wizard} price={price} />
+      </Page>
+      <ConfirmSheet
+        isOpen={isDiscarding}
+        title='Discard this event?'
+        message='It hasn’t been created yet, so your answers will be lost.'
+        confirmLabel='Discard'
+        cancelLabel='Keep editing'
+        isDestructive
+        onConfirm={goBack}
+        onClose={() => setIsDiscarding(false)}
+      />
+    </>
+  )
+}
+
+function Step ({ wizard, price }) {
+  const { rules, tier, stepIndex } = wizard
+
+  if (stepIndex === REVIEW_STEP_INDEX) {
+    return (
+      <>
+        <Text variant='headline'>Ready to load?</Text>
+        <ReviewStep rules={rules} tier={tier} price={price} onSelectStep={wizard.editStep} />
+      </>
+    )
+  }
+
+  if (stepIndex === SIZE_STEP_INDEX) {
+    return (
+      <>
+        <Text variant='headline'>How many guests?</Text>
+        <TierField shotsPerGuest={rules.shots_per_guest} value={tier} onChange={wizard.setTier} />
+      </>
+    )
+  }
+
+  const { question, Fields } = RULE_SECTIONS[stepIndex]
+  return (
+    <>
+      <Text variant='headline'>{question}</Text>
+      <Fields rules={rules} errors={wizard.errors} onChange={wizard.changeRules} />
+    </>
+  )
 }

@@ -5,10 +5,23 @@ let canvasKitPromise
 
 // React Native's environment, plus CanvasKit for Skia and Node's fetch, which Expo's preset replaces.
 module.exports = class AppEnvironment extends ReactNativeEnvironment {
+  timers = []
+
   async setup () {
     await super.setup()
     canvasKitPromise ??= loadCanvasKit()
     this.global.CanvasKit = await canvasKitPromise
     this.global.nodeFetch = fetch
+    this.global.setTimeout = (...args) => {
+      const timer = setTimeout(...args)
+      this.timers.push(timer)
+      return timer
+    }
+  }
+
+  // Cache expiry and flash messages leave timeouts that end only with the app's process.
+  async teardown () {
+    this.timers.forEach(timer => clearTimeout(timer))
+    await super.teardown()
   }
 }

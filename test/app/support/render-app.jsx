@@ -5,6 +5,7 @@ import { writeSession } from '#app/api/session-storage.js'
 import { App } from '#app/app.jsx'
 import { createFakeServices } from '#dev/fakes/services.js'
 
+import { createCameraFakes } from './camera.js'
 import { getServerUrl } from './server.js'
 
 /**
@@ -13,7 +14,7 @@ import { getServerUrl } from './server.js'
  */
 export async function renderApp ({ host, path, services: overrides } = {}) {
   if (host) await writeSession({ token: host.token, host: { id: host.id, email: host.email } })
-  const services = { ...createFakeServices({ serverUrl: getServerUrl() }), ...overrides }
+  const services = { ...createFakeServices({ serverUrl: getServerUrl() }), ...createCameraFakes(), ...overrides }
 
   await renderAsync(<App services={services} initialPath={path} />)
   await screen.findByTestId('active-screen')

@@ -7,21 +7,22 @@ import { Icon } from './icon.jsx'
 import { Text } from './text.jsx'
 import { Touchable } from './touchable.jsx'
 
-/** A row of a menu or settings list. */
+/** A row of a menu or settings list. Without `onPress` it only shows a value. */
 export function ListRow ({
   icon, title, description, color = 'text', trailingIcon = 'chevron-right', isLast, ...props
 }) {
   const styles = useStyles()
+  const Container = props.onPress ? Touchable : View
 
   return (
-    <Touchable style={[styles.row, !isLast && styles.divider]} {...props}>
+    <Container style={[styles.row, !isLast && styles.divider]} {...props}>
       {icon && <Icon name={icon} color={color} />}
       <View style={styles.text}>
         <Text color={color}>{title}</Text>
         {description && <Text variant='secondary'>{description}</Text>}
       </View>
-      {trailingIcon && <Icon name={trailingIcon} size={20} color='textSecondary' />}
-    </Touchable>
+      {props.onPress && trailingIcon && <Icon name={trailingIcon} size={20} color='textSecondary' />}
+    </Container>
   )
 }
 

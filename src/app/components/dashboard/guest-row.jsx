@@ -1,0 +1,59 @@
+import { memo } from 'react'
+import { View } from 'react-native'
+
+import { SegmentGauge } from '#app/components/common/segment-gauge.jsx'
+import { Text } from '#app/components/common/text.jsx'
+import { Touchable } from '#app/components/common/touchable.jsx'
+import { createThemedStyles } from '#app/styles/theme.jsx'
+import { sizes, spacing } from '#shared/tokens.js'
+
+function getInitial (name) {
+  return Array.from(name)[0]
+}
+
+/** Draws its part of the list's frame, because the rows are virtualised. */
+export const GuestRow = memo(function GuestRow ({ guest, shotsPerGuest, isLast, onPress }) {
+  const styles = useStyles()
+  const shotsLeft = shotsPerGuest - guest.shots_used
+  const usage = `${guest.shots_used} taken · ${shotsLeft} left`
+
+  return (
+    <View style={[styles.frame, isLast && styles.lastFrame]}>
+      <Touchable
+        aria-label={`${guest.display_name}, ${guest.shots_used} taken, ${shotsLeft} left`}
+        onPress={() => onPress(guest.id)}
+        style={[styles.row, !isLast && styles.divider]}
+      >
+        <View style={styles.avatar}>
+          <Text variant='displayLabel' allowFontScaling={false}>{getInitial(guest.display_name)}</Text>
+        </View>
+        <View style={styles.details}>
+          <Text numberOfLines={1}>{guest.display_name}</Text>
+          <Text variant='secondary'>{usage}</Text>
+        </View>
+        <SegmentGauge value={shotsLeft} total={shotsPerGuest} height={14} fillRatio={0.6} style={styles.gauge} />
+      </Touchable>
+    </View>
+  )
+})
+
+const useStyles = createThemedStyles(colors => ({
+  frame: {
+    paddingHorizontal: spacing.md,
+    borderLeftWidth: sizes.border,
+    borderRightWidth: sizes.border,
+    borderColor: colors.border
+  },
+  lastFrame: { borderBottomWidth: sizes.border },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: spacing.md },
+  divider: { borderBottomWidth: sizes.border, borderColor: colors.divider },
+  avatar: {
+    width: 34,
+    height: 34,
+    alignItems: 'center',
+    justifyContent: 'center',
+    backgroundColor: colors.backgroundSecondary
+  },
+  details: { flexBasis: 150, flexGrow: 1 },
+  gauge: { flexBasis: 116, flexShrink: 1 }
+}))

@@ -1,0 +1,69 @@
+import { View } from 'react-native'
+
+import { Countdown } from '#app/components/common/countdown.jsx'
+import { DisplayPanel } from '#app/components/common/display-panel.jsx'
+import { Icon } from '#app/components/common/icon.jsx'
+import { Text } from '#app/components/common/text.jsx'
+import { getNextTransitionTime, STATE_LABELS } from '#app/components/events/event-state.js'
+import { createThemedStyles } from '#app/styles/theme.jsx'
+import { formatNumber } from '#shared/count-format.js'
+import { formatDateTime } from '#shared/time-format.js'
+import { sizes, spacing } from '#shared/tokens.js'
+
+const CAPTIONS = { draft: 'starts in', live: 'ends in', ended: 'reveals in' }
+const ICONS = { draft: 'circle-outline', live: 'circle', ended: 'lock-outline', revealed: 'check' }
+
+function formatRevealRule (event) {
+  if (event.reveal_mode === 'delayed') return `+${event.reveal_delay_hours}h`
+  return event.reveal_mode === 'instant' ? 'Now' : 'End'
+}
+
+function Figure ({ label, value }) {
+  return (
+    <View accessible role='status' aria-label={`${label}: ${value}`}>
+      <Text variant='numeralSmall' maxFontSizeMultiplier={1.1}>{value}</Text>
+      <Text variant='displayLabel' color='textSecondary'>{label}</Text>
+    </View>
+  )
+}
+
+export function StatusPanel ({ event, onCountdownZero }) {
+  const styles = useStyles()
+  const targetAt = getNextTransitionTime(event)
+
+  return (
+    <DisplayPanel>
+      <View style={styles.state}>
+        <Icon name={ICONS[event.state]} size={event.state === 'live' ? 9 : 13} />
+        <Text variant='displayLabel' style={styles.stateLabel}>
+          {STATE_LABELS[event.state]} · {CAPTIONS[event.state] ?? formatDateTime(event.reveal_at)}
+        </Text>
+      </View>
+      {targetAt
+        ? <Countdown targetAt={targetAt} onZero={onCountdownZero} />
+        : <Text variant='headlineLarge' style={styles.ready}>Album ready</Text>}
+      <View style={styles.figures}>
+        <Figure label='Photos' value={formatNumber(event.photo_count)} />
+        <Figure label='Guests' value={`${event.guest_count}/${event.tier}`} />
+        {targetAt
+          ? <Figure label='Reveal' value={formatRevealRule(event)} />
+          : <Figure label='Shots' value={event.shots_per_guest} />}
+      </View>
+    </DisplayPanel>
+  )
+}
+
+const useStyles = createThemedStyles(colors => ({
+  state: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  stateLabel: { flex: 1 },
+  ready: { paddingVertical: spacing.md },
+  figures: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    gap: spacing.sm,
+    paddingTop: spacing.md,
+    borderTopWidth: sizes.border,
+    borderColor: colors.divider
+  }
+}))

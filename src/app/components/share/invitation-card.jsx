@@ -1,0 +1,42 @@
+import { useWindowDimensions, View } from 'react-native'
+
+import { QrCode } from '#app/components/common/qr-code.jsx'
+import { Text } from '#app/components/common/text.jsx'
+import { createThemedStyles } from '#app/styles/theme.jsx'
+import { sizes, spacing } from '#shared/tokens.js'
+
+const QR_WIDTH_RATIO = 0.58
+
+export function InvitationCard ({ event, isOver }) {
+  const styles = useStyles()
+  const { width } = useWindowDimensions()
+
+  return (
+    <View style={styles.card}>
+      <Text variant='label' align='center'>{isOver ? 'That’s a wrap' : 'You’re the photographer'}</Text>
+      <Text variant='headlineSmall' align='center' style={styles.fullWidth}>{event.name}</Text>
+      <QrCode value={event.join_url} size={Math.round(width * QR_WIDTH_RATIO)} label='QR code of the event’s link' />
+      <Text variant='secondary' color='text' align='center'>
+        {isOver
+          ? 'Guests who joined scan this to get back to the event.'
+          : `Scan to shoot. No app needed.\n${event.shots_per_guest} shots each.`}
+      </Text>
+      <Text variant='secondary' align='center' selectable style={styles.fullWidth}>
+        {event.join_url.replace(/^https?:\/\//, '')}
+      </Text>
+    </View>
+  )
+}
+
+const useStyles = createThemedStyles(colors => ({
+  card: {
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.page,
+    borderWidth: sizes.border,
+    borderColor: colors.border,
+    backgroundColor: colors.paper
+  },
+  fullWidth: { alignSelf: 'stretch' }
+}))
