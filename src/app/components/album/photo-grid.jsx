@@ -40,7 +40,7 @@ export function PhotoGrid ({
   const canJump = photos.length >= MIN_JUMP_PHOTO_COUNT && headingIndices.length > 1
   const reveal = useReveal({
     revealKey,
-    isSharp: Boolean(photos[0]?.thumbnail_url),
+    photos,
     getFirstPhotoIndex () {
       const firstRowIndex = Math.max(listRef.current?.getFirstVisibleIndex() ?? 0, 0)
       return rows.slice(firstRowIndex).find(row => row.type === 'photos')?.startIndex ?? 0

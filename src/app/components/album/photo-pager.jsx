@@ -8,6 +8,7 @@ import Animated, { useAnimatedStyle } from 'react-native-reanimated'
 import { Icon } from '#app/components/common/icon.jsx'
 import { PhotoImage } from '#app/components/common/photo-image.jsx'
 import { Text } from '#app/components/common/text.jsx'
+import { MAX_PHOTO_EDGE } from '#shared/looks/geometry.js'
 import { colors, spacing } from '#shared/tokens.js'
 
 import { describePhoto } from './describe-photo.js'
@@ -58,6 +59,8 @@ function Slide ({ photo, index, isCurrent, stageSize, imageHeaders, position, sc
       { scale: isCurrent ? scale.get() : 1 }
     ]
   }))
+  // Zooming needs every pixel, but three uploads at the server's size limit would exhaust memory.
+  const isOversized = Math.max(photo.width, photo.height) > MAX_PHOTO_EDGE
   const imageProps = { headers: imageHeaders, style: StyleSheet.absoluteFill }
 
   return (
@@ -65,7 +68,7 @@ function Slide ({ photo, index, isCurrent, stageSize, imageHeaders, position, sc
       <View style={[styles.frame, fitInside({ photo, stageSize })]}>
         <PhotoImage path={photo.thumbnail_url ?? photo.blurred_url} {...imageProps} />
         {photo.original_url
-          ? <PhotoImage path={photo.original_url} allowDownscaling={false} {...imageProps} />
+          ? <PhotoImage path={photo.original_url} allowDownscaling={isOversized} {...imageProps} />
           : (
             <View style={styles.lock}>
               <Icon name='lock-outline' size={16} />

@@ -1,7 +1,7 @@
 // The viewer's gestures: swipe between photos, pinch or double-tap to zoom, drag a zoomed photo,
 // and drag down to close.
 
-import { useLayoutEffect, useMemo } from 'react'
+import { useLayoutEffect, useMemo, useRef } from 'react'
 import { Gesture } from 'react-native-gesture-handler'
 import { clamp, useSharedValue, withTiming } from 'react-native-reanimated'
 import { scheduleOnRN } from 'react-native-worklets'
@@ -29,17 +29,20 @@ export function usePagerGesture ({ photoId, index, count, stageSize, imageSize, 
   const offsetX = useSharedValue(0)
   const offsetY = useSharedValue(0)
   const panMode = useSharedValue('none')
+  const shownPhotoIdRef = useRef(photoId)
 
   useLayoutEffect(() => {
-    const isNeighbour = Math.abs(position.get() - index) <= 1
-    position.set(isNeighbour ? withTiming(index, TIMING) : index)
-  }, [index, position])
-
-  useLayoutEffect(() => {
+    // A late shot or a deletion shifts the index of the same photo, which must not move on screen.
+    if (shownPhotoIdRef.current === photoId) {
+      position.set(index)
+      return
+    }
+    shownPhotoIdRef.current = photoId
+    position.set(withTiming(index, TIMING))
     scale.set(1)
     offsetX.set(0)
     offsetY.set(0)
-  }, [photoId, scale, offsetX, offsetY])
+  }, [photoId, index, position, scale, offsetX, offsetY])
 
   const gesture = useMemo(() => {
     // Animates to a zoom whose offsets leave no gap at the stage's edges.

@@ -11,7 +11,7 @@ const PENDING_REVEAL = { mode: 'pending' }
  * `mode` is 'unknown' while storage is read, 'none' when there is nothing to play, 'pending' while
  * the album is blurred, then 'playing' with `startedAt` and the `firstPhotoIndex` in view.
  */
-export function useReveal ({ revealKey, isSharp, getFirstPhotoIndex }) {
+export function useReveal ({ revealKey, photos, getFirstPhotoIndex }) {
   const storageKey = revealKey && `reveal-seen:${revealKey}`
   const [reveal, setReveal] = useState(storageKey ? UNKNOWN_REVEAL : NO_REVEAL)
 
@@ -23,15 +23,19 @@ export function useReveal ({ revealKey, isSharp, getFirstPhotoIndex }) {
     )
   }, [storageKey])
 
-  const startReveal = useEffectEvent(() => {
-    setReveal({ mode: 'playing', startedAt: Date.now(), firstPhotoIndex: getFirstPhotoIndex() })
+  // A large album turns sharp page by page, so the reveal waits for the photos in view.
+  const startIfSharp = useEffectEvent(() => {
+    const firstPhotoIndex = getFirstPhotoIndex()
+    if (!photos[firstPhotoIndex]?.thumbnail_url) return
+
+    setReveal({ mode: 'playing', startedAt: Date.now(), firstPhotoIndex })
     // A failed write only plays the reveal again on the next visit.
     AsyncStorage.setItem(storageKey, 'true').catch(() => {})
   })
 
   useEffect(() => {
-    if (reveal.mode === 'pending' && isSharp) startReveal()
-  }, [reveal.mode, isSharp])
+    if (reveal.mode === 'pending') startIfSharp()
+  }, [reveal.mode, photos])
 
   return reveal
 }

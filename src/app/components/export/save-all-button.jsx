@@ -46,7 +46,10 @@ export function SaveAllButton ({ photos, totalCount, isComplete, guestName, styl
   }
 
   function saveAgain () {
-    clearSavedMarkers({ files: services.files, photos }).then(transfer.start, showError)
+    transfer.reset()
+    clearSavedMarkers({ files: services.files, photos })
+      .then(() => savedIds.refetch())
+      .then(transfer.start, showError)
   }
 
   return (

@@ -16,7 +16,13 @@ export function RecoveryButton ({ event, guest, style }) {
 
   return (
     <>
-      <Button label='Lost their roll?' icon='qrcode' variant='secondary' style={style} onPress={openSheet} />
+      <Button
+        label='Lost their roll?'
+        icon='qrcode'
+        variant='secondary'
+        style={style}
+        onPress={openSheet}
+      />
       <RecoveryLinkSheet
         isOpen={isOpen}
         title='Back to their roll'

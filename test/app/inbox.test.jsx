@@ -1,0 +1,95 @@
+import { expect, test } from '@jest/globals'
+import { screen, waitFor } from '@testing-library/react-native'
+
+import { createAlbum, findButton, renderAlbum } from './support/album.js'
+import { network } from './support/network.js'
+import { renderApp } from './support/render-app.jsx'
+import { setUpServer } from './support/server.js'
+
+const server = setUpServer()
+
+const renderInbox = host => renderApp({ host, path: '/inbox' })
+
+const listItems = async host => (await server.request(host, 'GET', '/inbox')).body.items
+
+test('has an empty state', async () => {
+  await renderInbox(await server.createHost())
+
+  expect(await screen.findByText('Nothing yet')).toBeOnTheScreen()
+})
+
+test('shows a skeleton while loading', async () => {
+  network.intercept(/GET \/inbox/, 'hang')
+
+  await renderInbox(await server.createHost())
+
+  expect(screen.getByRole('progressbar', { name: 'Loading' })).toBeOnTheScreen()
+})
+
+test('offers a retry after an error', async () => {
+  network.intercept(/GET \/inbox/, { status: 429, body: { error: { code: 'rate_limited' } } })
+
+  await renderInbox(await server.createHost())
+
+  expect(await findButton('Try again')).toBeOnTheScreen()
+})
+
+test('shows a reveal live, as an unread item and a tab badge', async () => {
+  const { event } = await createAlbum(server)
+  await renderInbox(event.host)
+  await screen.findByText('Nothing yet')
+
+  await server.revealEvent(event)
+
+  expect(await findButton(/^Unread\. Your album is ready\. Picos weekend · 3 photos/)).toBeOnTheScreen()
+  expect(screen.getByRole('tab', { name: 'Inbox, 1 unread' })).toBeOnTheScreen()
+})
+
+test('an item opens its album', async () => {
+  const { user } = await renderInbox((await createAlbum(server, { isRevealed: true })).event.host)
+
+  await user.press(await findButton(/Your album is ready/))
+
+  expect(await screen.findByText('3 photos by 1 guest')).toBeOnTheScreen()
+})
+
+test('an opened item is read after going back', async () => {
+  const { user } = await renderInbox((await createAlbum(server, { isRevealed: true })).event.host)
+
+  await user.press(await findButton(/Your album is ready/))
+  await user.press(await findButton('Back'))
+
+  expect(await findButton(/^Your album is ready/)).toBeOnTheScreen()
+})
+
+test('opening the album directly marks its waiting item as read', async () => {
+  const { event } = await createAlbum(server, { isRevealed: true })
+  await waitFor(async () => expect(await listItems(event.host)).toMatchObject([{ read: false }]))
+
+  await renderAlbum(event)
+
+  await waitFor(async () => expect(await listItems(event.host)).toMatchObject([{ read: true }]))
+})
+
+test('shows a payment with its tier', async () => {
+  const event = await server.createEvent({ name: 'Picos weekend' })
+  const paymentsPath = `/events/${event.id}/payments`
+  const { body: payment } = await server.request(event.host, 'POST', paymentsPath, { body: { tier: 25 } })
+  await server.request(event.host, 'POST', `/payments/${payment.id}/receipt`, {
+    body: { store: 'app_store', receipt: `dev-receipt:${payment.id}` }
+  })
+
+  await renderInbox(event.host)
+
+  expect(await findButton(/Payment received\. Picos weekend · 25 guests/)).toBeOnTheScreen()
+})
+
+test('a report opens the reported photo', async () => {
+  const { event, photos } = await createAlbum(server, { reveal_mode: 'instant' })
+  await server.request(await server.joinGuest(event), 'POST', `/photos/${photos[1].id}/reports`)
+  const { user } = await renderInbox(event.host)
+
+  await user.press(await findButton(/A guest reported a photo/))
+
+  expect(await screen.findByText('02 / 03')).toBeOnTheScreen()
+})
