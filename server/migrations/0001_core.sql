@@ -141,8 +141,7 @@ CREATE TRIGGER count_deleted_photo AFTER UPDATE OF deleted ON photos
 -- The one definition of "in the album".
 CREATE VIEW album_photos AS
   SELECT photos.*, guests.display_name AS guest_name
-  FROM photos
-  JOIN guests ON guests.id = photos.guest_id AND guests.event_id = photos.event_id
+  FROM photos JOIN guests ON guests.id = photos.guest_id
   WHERE NOT photos.deleted AND NOT guests.removed;
 
 -- Reads one row per guest, so its cost does not depend on the number of photos.

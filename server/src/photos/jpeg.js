@@ -34,12 +34,11 @@ export function createInvalidImageError (reason) {
 
 /** In compressed data, 0xFF is followed by 0x00 or a restart marker. Any other marker ends it. */
 function findScanEnd (jpeg, scanOffset) {
-  let offset = jpeg.indexOf(MARKER_PREFIX, scanOffset)
-  while (offset !== -1) {
+  for (let offset = scanOffset; offset < jpeg.length; offset++) {
+    if (jpeg[offset] !== MARKER_PREFIX) continue
     const marker = jpeg[offset + 1]
     const isData = marker === 0 || (marker >= MARKERS.firstRestart && marker <= MARKERS.lastRestart)
     if (!isData) return offset
-    offset = jpeg.indexOf(MARKER_PREFIX, offset + 2)
   }
   throw createInvalidImageError('the image data is truncated')
 }

@@ -35,14 +35,18 @@ export async function findPhotoWithViewer (database, { photoId, deviceTokenHash 
   return row && { photo: row, event: { ...row, id: row.event_id } }
 }
 
-/** `guestId` is optional; `after` is the sort key that the page starts behind. */
+/**
+ * `guestId` is optional; `after` is the sort key that the page starts behind. The limit is a
+ * subquery so that the planner always walks the index: with a known limit it assumes an album of
+ * average size, and sorts the whole album for every page.
+ */
 export function listAlbumPhotos (database, { eventId, guestId, after = FIRST_POSITION, limit }) {
   return queryRows(database, `
     SELECT id, guest_id, guest_name, client_id, look, is_selfie, taken_at, width, height
     FROM album_photos
     WHERE event_id = $1 AND ($2::uuid IS NULL OR guest_id = $2) AND (taken_at, id) > ($3, $4)
     ORDER BY taken_at, id
-    LIMIT $5`, [eventId, guestId, after.takenAt, after.id, limit])
+    LIMIT (SELECT $5::integer)`, [eventId, guestId, after.takenAt, after.id, limit])
 }
 
 export async function countAlbumPhotos (database, { eventId, guestId }) {

@@ -12,7 +12,7 @@ const CLIENT_RETRY_DELAY_MS = 1000
 
 function openStream ({ streamHub, response, topics }) {
   // The client left during the lookups, so no `close` event will follow.
-  if (response.closed) return
+  if (response.destroyed) return
 
   const send = (type, data) => response.write(`event: ${type}\ndata: ${JSON.stringify(data)}\n\n`)
   const coalescer = createCoalescer(data => send('invalidate', data))
