@@ -13,7 +13,8 @@ export const colors = {
   error: '#c8372d',
   display: '#120a06',
   displayText: '#ff7a3d',
-  film: '#1a0f09'
+  film: '#1a0f09',
+  filmFrame: '#2b1a11'
 }
 
 // Mail clients load no web fonts, so mail uses the system's monospace.

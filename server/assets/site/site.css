@@ -6,7 +6,6 @@
 
 * { box-sizing: border-box; }
 [hidden] { display: none; }
-html { overflow-x: hidden; }
 
 body {
   display: flex;
@@ -22,6 +21,7 @@ body {
 }
 
 main { flex: 1; padding-bottom: 48px; }
+@media (max-width: 45rem) { main { margin: 0 -20px; padding-inline: 20px; overflow-x: clip; } }
 header { padding: 16px 0; }
 a { color: var(--accentText); text-underline-offset: 3px; }
 :focus-visible { outline: 2px solid var(--text); outline-offset: 2px; }
@@ -41,7 +41,7 @@ h2 { margin: 32px 0 12px; padding-top: 24px; border-top: 1px solid var(--border)
 .lead { color: var(--textSecondary); }
 
 .wordmark { display: inline-block; color: inherit; font-size: 1.375rem; line-height: 44px; text-decoration: none; }
-.wordmark span { color: var(--accent); }
+.wordmark span { color: var(--accentText); }
 
 footer { display: flex; flex-wrap: wrap; gap: 0 24px; padding: 8px 0 24px; border-top: 1px solid var(--border); }
 footer a { color: var(--textSecondary); font-size: 0.8125rem; line-height: 44px; }
@@ -55,12 +55,12 @@ footer a { color: var(--textSecondary); font-size: 0.8125rem; line-height: 44px;
   background: var(--sprockets) 0 8px / 100% 8px no-repeat, var(--sprockets) 0 calc(100% - 8px) / 100% 8px no-repeat, var(--film);
   rotate: -3deg;
 }
-.film div { flex: 1; overflow: hidden; }
+.film div { flex: 1; aspect-ratio: 3 / 4; overflow: hidden; background: var(--filmFrame); }
 .film img { display: block; width: 100%; height: auto; }
 .film .blurred { filter: blur(10px); scale: 1.25; }
 
 .steps { margin: 0; padding: 0; list-style: none; counter-reset: step; }
-.steps li { display: flex; gap: 16px; align-items: flex-start; margin-bottom: 16px; counter-increment: step; }
+.steps li { display: flex; gap: 16px; align-items: center; margin-bottom: 16px; counter-increment: step; }
 .steps li::before { content: counter(step); flex: none; width: 2.75rem; background: var(--backgroundSecondary); font-size: 1.375rem; line-height: 2; text-align: center; }
 
 .display { margin: 24px 0; padding: 20px; background: var(--display); color: var(--displayText); font-size: 0.8125rem; }
@@ -68,21 +68,18 @@ footer a { color: var(--textSecondary); font-size: 0.8125rem; line-height: 44px;
 
 form { max-width: 26rem; margin: 24px 0 16px; }
 label { display: block; margin-bottom: 8px; color: var(--textSecondary); font-size: 0.6875rem; letter-spacing: 0.06em; text-transform: uppercase; }
-input, button, .button { display: block; width: 100%; min-height: 50px; padding: 13px 16px; border: 1px solid var(--text); border-radius: 0; font: inherit; }
+input, button { display: block; width: 100%; min-height: 50px; padding: 13px 16px; border: 1px solid var(--text); border-radius: 0; font: inherit; }
 input { margin-bottom: 12px; background: var(--paper); color: inherit; font-size: 1.0625rem; }
 
-button, .button {
-  max-width: 26rem;
+button {
   border-color: transparent;
   background: var(--accent);
   color: var(--accentForeground);
   font-weight: 600;
   letter-spacing: 0.04em;
-  text-align: center;
-  text-decoration: none;
   text-transform: uppercase;
   cursor: pointer;
 }
-button:active, button:disabled, .button:active { opacity: 0.7; }
+button:active, button:disabled { opacity: 0.7; }
 button.destructive { background: var(--error); color: var(--paper); }
 [role='alert'] { color: var(--error); }

@@ -8,7 +8,7 @@ import sharp from 'sharp'
 
 import { colors } from '#src/theme.js'
 
-const DOTS_PER_INCH = 576
+const DOTS_PER_INCH = 432
 const PIXELS_PER_POINT = DOTS_PER_INCH / 72
 
 // A text image is at most this many font sizes tall when it has one line, in any script.

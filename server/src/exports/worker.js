@@ -75,19 +75,20 @@ async function buildExport (services, { event, job, signal }) {
   const directoryKey = `${getEventKey(event.id)}/exports`
   const fileKey = `${directoryKey}/${job.build_id}.zip`
 
-  // Erases the previous file, or the part that a killed worker left.
-  await storage.remove(directoryKey)
-  if (job.attempt_count > MAX_ATTEMPT_COUNT) return releaseExport(database, { job, status: 'failed' })
-
   // Read before the photos, so that any change during the build leaves the file stale.
   const { version: albumVersion } = await getAlbumSummary(database, event.id)
   try {
+    // Erases the previous file, or the part that a killed worker left.
+    await storage.remove(directoryKey)
+    if (job.attempt_count > MAX_ATTEMPT_COUNT) {
+      throw new Error(`attempt ${MAX_ATTEMPT_COUNT} of export ${job.id} stopped sending heartbeats`)
+    }
     const result = await writeAlbum(services, { event, job, fileKey, signal })
     const isHeld = await markExportReady(database, { job, fileKey, albumVersion, ...result })
     if (!isHeld) await storage.remove(fileKey)
   } catch (error) {
     await storage.remove(fileKey)
-    await handleBuildError(services, { error, job, albumVersion, signal })
+      .finally(() => handleBuildError(services, { error, job, albumVersion, signal }))
   }
 }
 

@@ -1,6 +1,6 @@
 import { html } from '#src/html.js'
 import {
-  renderMailButton, renderMailDisplay, renderMailLayout, renderMailNote, renderMailParagraph
+  renderMailButton, renderMailLayout, renderMailNote, renderMailParagraph
 } from '#src/mail/layout.js'
 import { getImageKey } from '#src/photos/image-keys.js'
 import { colors } from '#src/theme.js'
@@ -25,13 +25,16 @@ function describeAlbum (event) {
     `${formatCount(event.guest_count, 'guest')}. ${audience}`
 }
 
+function renderFrame (attachment) {
+  if (!attachment) return html`<div style="height:130px;background:${colors.filmFrame}"></div>`
+  return html`<img src="cid:${attachment.cid}" alt="" width="110" height="130"
+    style="display:block;width:100%;height:130px;object-fit:cover">`
+}
+
 function renderFilmStrip (attachments) {
   const sprockets = `6px dashed ${colors.background}`
   const frames = Array.from({ length: FRAME_COUNT }, (_, index) => html`
-    <td width="25%" style="padding:6px 3px;line-height:0">${attachments[index]
-      ? html`<img src="cid:${attachments[index].cid}" alt="" width="110" height="130"
-          style="display:block;width:100%;height:130px;object-fit:cover">`
-      : ''}</td>`)
+    <td width="25%" style="padding:6px 3px">${renderFrame(attachments[index])}</td>`)
   return html`<div style="margin:0 0 20px;padding:6px 4px;background:${colors.film}">
     <table role="presentation" width="100%" cellpadding="0" cellspacing="0"
       style="table-layout:fixed;border-top:${sprockets};border-bottom:${sprockets}">
@@ -40,31 +43,36 @@ function renderFilmStrip (attachments) {
   </div>`
 }
 
-/** The frames are the blurred derivatives: a mail outlives a photo's deletion, and is forwarded. */
-export function renderAlbumReadyMail ({ config, storage }, { event, coverPhotos }) {
-  const albumUrl = `${config.publicUrl}/events/${event.id}/album`
-  const summary = describeAlbum(event)
-  const attachments = coverPhotos.slice(0, FRAME_COUNT).map((photo, index) => ({
+// Only blurred derivatives, because a mail is forwarded and outlives a photo's deletion. A frame
+// that cannot be read is left out, so that it never holds back the mail.
+async function readFrames (storage, photos) {
+  const results = await Promise.allSettled(
+    photos.map(photo => storage.read(getImageKey(photo.storage_key, 'blurred'))))
+  return results.filter(result => result.status === 'fulfilled').map((result, index) => ({
     cid: `frame-${index + 1}@unspool`,
     filename: `frame-${index + 1}.jpg`,
-    path: storage.getPath(getImageKey(photo.storage_key, 'blurred'))
+    content: result.value
   }))
-  const hasPhotos = attachments.length > 0
+}
+
+export async function renderAlbumReadyMail ({ config, storage }, { event, coverPhotos }) {
+  const albumUrl = `${config.publicUrl}/events/${event.id}/album`
+  const summary = describeAlbum(event)
+  const attachments = await readFrames(storage, coverPhotos.slice(0, FRAME_COUNT))
+  const downloadNote = event.photo_count > 0 ? DOWNLOAD_NOTE : ''
 
   return {
     subject: `${ALBUM_READY_TITLE}: ${event.name}`,
-    text: `${summary}\n\nOpen the album: ${albumUrl}\n\n${hasPhotos ? DOWNLOAD_NOTE : ''}`,
+    text: `${summary}\n\nOpen the album: ${albumUrl}\n\n${downloadNote}`,
     attachments,
     html: renderMailLayout({
       title: ALBUM_READY_TITLE,
       preheader: summary,
       body: html`
-        ${hasPhotos
-          ? renderFilmStrip(attachments)
-          : renderMailDisplay({ label: 'Photos', value: '0' })}
+        ${renderFilmStrip(attachments)}
         ${renderMailParagraph(summary)}
         ${renderMailButton({ label: 'Open the album', url: albumUrl })}
-        ${hasPhotos ? renderMailNote(DOWNLOAD_NOTE) : ''}`
+        ${renderMailNote(downloadNote)}`
     })
   }
 }

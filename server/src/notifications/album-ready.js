@@ -21,7 +21,7 @@ async function sendPush ({ pushGateway }, { event }) {
 }
 
 async function sendMail (services, { event, coverPhotos, hostEmail }) {
-  const mail = renderAlbumReadyMail(services, { event, coverPhotos })
+  const mail = await renderAlbumReadyMail(services, { event, coverPhotos })
   await services.mailer.send({ to: hostEmail, ...mail })
 }
 

@@ -1,7 +1,8 @@
 // Removes whatever could identify a person or open an event from diagnostic text.
 
 const REDACTED = '[redacted]'
-const EMAIL_ADDRESS = /[^\s@()<>'"]+@[\p{L}\d-]+(?:\.[\p{L}\d-]+)+/gu
+// A stack frame such as `render@index.bundle:1:20` is not an address.
+const EMAIL_ADDRESS = /[^\s@()<>'"]+@(?![\w.-]+:\d)[\p{L}\d-]+(?:\.[\p{L}\d-]+)+/gu
 const DATA_URL = /\b(?:data|blob):\S+/g
 const SECRET_PATH_SEGMENT = /(?<=\/(?:j|invitations|exports)\/)[^\s/)'"]+/gi
 const QUERY_OR_FRAGMENT = /[?#][\w-]+=[^\s:)'"]*/g

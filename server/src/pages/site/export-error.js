@@ -6,7 +6,7 @@ import { renderSitePage } from '#src/pages/site-layout.js'
 export const EXPORT_ERROR_MESSAGES = {
   export_building: {
     title: 'Packing your album',
-    text: 'Keep this page open. The download starts by itself when the file is ready.'
+    text: 'The download starts by itself in a moment. Once it has, you can close this page.'
   },
   export_failed: {
     title: 'We couldn’t pack this album',
@@ -32,5 +32,11 @@ export const EXPORT_ERROR_MESSAGES = {
 
 export function renderExportErrorPage (code) {
   const { title, text } = EXPORT_ERROR_MESSAGES[code]
-  return renderSitePage({ title, body: html`<h1>${title}</h1><p class="lead">${text}</p>` })
+  return renderSitePage({
+    title,
+    body: html`
+      <div class="film" aria-hidden="true"><div></div><div></div><div></div><div></div></div>
+      <h1>${title}</h1>
+      <p class="lead">${text}</p>`
+  })
 }
