@@ -75,6 +75,11 @@ test('dates an entry with the local time of its event', async () => {
   assert.deepEqual([lastModDate.getHours(), lastModDate.getMinutes()], [22, 12])
 })
 
+test('marks an entry as UTF-8 and made on Unix, which `unzip` needs to keep its name', async () => {
+  const [entry] = await writeAndListEntries([{ name: 'Zoë.jpg', date: TAKEN_AT, content: Buffer.from('x') }])
+  assert.deepEqual([entry.filenameUTF8, entry.msDosCompatible], [true, false])
+})
+
 test('reads no further ahead than the output accepts', async () => {
   let readCount = 0
   let maxLead = 0

@@ -6,6 +6,9 @@ import { promisify } from 'node:util'
 
 import ZipStream from 'zip-stream'
 
+// A mode marks an entry as made on Unix. Without it, `unzip` garbles names that are not ASCII.
+const FILE_MODE = 0o644
+
 /**
  * Writes `entries`, an iterable of `{name, date, content}`, to the stream `output`.
  * ZIP times have no zone: an entry gets the UTC fields of `date`.
@@ -17,7 +20,7 @@ export async function writeArchive ({ entries, output }) {
   async function appendEntries () {
     for await (const { name, date, content } of entries) {
       if (archive.destroyed) return
-      await appendEntry(content, { name, date })
+      await appendEntry(content, { name, date, mode: FILE_MODE })
       if (archive.writableNeedDrain) await once(archive, 'drain')
     }
     archive.finalize()
