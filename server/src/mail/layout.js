@@ -52,7 +52,7 @@ export function renderMailLayout ({ title, preheader, body }) {
         style="max-width:480px;table-layout:fixed">
         <tr><td align="left" style="${FONT};color:${colors.text};overflow-wrap:break-word">
           <div style="margin:0 0 32px;font-size:20px;letter-spacing:2px">UNSP<span
-            style="color:${colors.accent}">OO</span>L</div>
+            style="color:${colors.accentText}">OO</span>L</div>
           <h1 style="margin:0 0 20px;font-size:26px;line-height:32px;font-weight:400;
             text-transform:uppercase">${title}</h1>
           ${body}

@@ -13,7 +13,7 @@ export function renderOpenAlbumPage () {
       <ol class="steps">
         <li><span>Open the album in the app.</span></li>
         <li><span>Choose <strong>Download as one file</strong>.</span></li>
-        <li><span>Share the link with yourself. It works for 7 days, with no sign-in.</span></li>
+        <li><span>Share the link with yourself. It works for 7 days on any device.</span></li>
       </ol>`
   })
 }
