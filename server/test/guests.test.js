@@ -116,6 +116,7 @@ describe('joining', () => {
   const invalidNames = {
     empty: '',
     invisible: '\u200b',
+    'a blank Braille pattern': '\u2800',
     '31 characters long': 'x'.repeat(31),
     'two lines': 'Al\nBo',
     'reversed by an override': 'Al\u202eBo',
