@@ -30,6 +30,8 @@ export function createApp (services) {
   app.use(createPageRouter(services))
 
   app.use(preventCaching, cookieParser(), createCallerIdentifier(services))
+  // Before the validator, which refuses the HEAD requests of uptime monitors.
+  app.use(createHealthRouter(services))
   app.use(express.json(), validateRequest)
   app.use(
     createPhotoRouter(services),
@@ -42,8 +44,7 @@ export function createApp (services) {
     createPaymentRouter(services),
     createCardRouter(services),
     createReportRouter(services),
-    createTelemetryRouter(services),
-    createHealthRouter(services)
+    createTelemetryRouter(services)
   )
 
   app.use(handleError)

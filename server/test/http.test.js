@@ -17,6 +17,10 @@ test('reports health', async () => {
   assert.deepEqual((await server.request(null, 'GET', '/health')).body, { status: 'ok' })
 })
 
+test('reports health to a HEAD request', async () => {
+  assert.equal((await server.request(null, 'HEAD', '/health')).status, 200)
+})
+
 test('returns the error shape for an unknown route', async () => {
   assertError(await server.request(null, 'GET', '/nothing-here'), 404, 'not_found')
 })
