@@ -18,7 +18,8 @@ function drawFavicon () {
   const { background, text, filmForeground } = colors.dark
   return `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 ${GRID_SIZE} ${GRID_SIZE}">` +
     `<rect width="${GRID_SIZE}" height="${GRID_SIZE}" fill="${background}"/>` +
-    `<path d="${drawSprockets(5)}" fill="${filmForeground}"/><path d="${LETTERS_PATH}" fill="${text}"/></svg>\n`
+    `<path d="${drawSprockets(5)}" fill="${filmForeground}"/>` +
+    `<path d="${LETTERS_PATH}" fill="${text}"/></svg>\n`
 }
 
 function renderText ({ text, size }) {

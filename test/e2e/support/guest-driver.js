@@ -83,3 +83,13 @@ export function getViewer (page) {
 export async function waitForViewerPosition (page, position) {
   await getViewer(page).getByRole('status', { name: 'Position' }).filter({ hasText: position }).waitFor()
 }
+
+// The reveal is an animation without text, so its blurred covers are found by class.
+export function getRevealCovers (page) {
+  return page.locator('.photo-tile-cover')
+}
+
+export async function waitForSharpAlbum (page) {
+  await getAlbumPhotos(page).first().waitFor()
+  await getRevealCovers(page).first().waitFor({ state: 'detached' })
+}

@@ -34,10 +34,11 @@ export function ViewerSlides ({ photos, index, originalUrl, onIndexChange }) {
           <div
             key={photo.id}
             class='viewer-slide'
-            style={{ left: `${(firstIndex + offset) * 100}%` }}
+            style={{ left: `${(firstIndex + offset) * 100}%`, backgroundImage: `url("${photo.thumbnail_url}")` }}
+            role='img'
+            aria-label={`Photo by ${photo.guest_name}`}
             aria-hidden={!isCurrent}
           >
-            <img src={photo.thumbnail_url} alt={`Photo by ${photo.guest_name}`} />
             {isCurrent && originalUrl && <img src={originalUrl} alt='' decoding='async' />}
           </div>
         )

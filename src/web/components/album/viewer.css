@@ -46,6 +46,7 @@
 }
 
 .viewer-slide {
+  background: center / contain no-repeat;
   scroll-snap-align: start;
   scroll-snap-stop: always;
 }

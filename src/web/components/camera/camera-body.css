@@ -1,4 +1,6 @@
 .camera {
+  --shutter-size: 78px;
+
   position: fixed;
   inset: 0;
   display: grid;
@@ -112,8 +114,8 @@
   display: grid;
   grid-area: shutter;
   align-items: stretch;
-  width: 78px;
-  height: 78px;
+  width: var(--shutter-size);
+  height: var(--shutter-size);
   padding: 5px;
   border: 2px solid var(--color-border);
   border-radius: 50%;
@@ -158,12 +160,25 @@
 
 @media (orientation: landscape) {
   .camera {
-    grid-template: 'stage header' auto 'stage controls' minmax(0, 1fr) / minmax(0, 1fr) min(320px, 52vw);
+    grid-template: 'stage header' auto 'stage controls' minmax(0, 1fr) / minmax(0, 1fr) min(290px, 48vw);
   }
 
+  /* The shutter moves to the edge, under the right thumb. */
   .camera-controls {
-    grid-template-rows: auto auto 1fr;
+    grid-template: 'gauge gauge' auto 'looks looks' auto 'counter shutter' 1fr 'buttons buttons' auto / 1fr auto;
     padding-top: 0;
+  }
+
+  .camera-buttons {
+    flex-direction: row-reverse;
+  }
+
+  .camera-buttons .roll-button {
+    margin-right: auto;
+  }
+
+  .camera-buttons .icon-button {
+    width: var(--shutter-size);
   }
 }
 

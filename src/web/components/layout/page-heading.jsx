@@ -1,4 +1,4 @@
-const LONG_TITLE_LENGTH = 36
+const LONG_TITLE_LENGTH = 40
 
 export function PageHeading ({ label, title }) {
   const sizeClass = title.length > LONG_TITLE_LENGTH ? 'headline-small' : ''

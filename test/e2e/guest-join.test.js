@@ -1,0 +1,173 @@
+import assert from 'node:assert/strict'
+import { test } from 'node:test'
+
+import { createEnvironment } from './support/environment.js'
+import {
+  getShotsLeft, joinAsGuest, selectLook, submitJoinForm, waitForHeading, waitForShutter
+} from './support/guest-driver.js'
+import {
+  fillEvent, openInvitation, openLiveEvent, rejectCamera, removeCameraApi, USER_AGENTS
+} from './support/guest-scenes.js'
+
+async function listGuestNames (server, event) {
+  const response = await server.request(event.host, 'GET', `/events/${event.id}/guests`)
+  return response.body.guests.map(guest => guest.display_name)
+}
+
+test('joins by name and opens the camera with a full roll', async t => {
+  const environment = await createEnvironment(t)
+  const { event, page } = await openInvitation(environment, { rules: { shots_per_guest: 24 } })
+
+  await joinAsGuest(page, '  👩🏾‍🌾 Gran ')
+
+  assert.equal(await getShotsLeft(page), 24)
+  assert.deepEqual(await listGuestNames(environment.server, event), ['👩🏾‍🌾 Gran'])
+})
+
+test('opens the camera on the look chosen at Join', async t => {
+  const { page } = await openInvitation(await createEnvironment(t))
+
+  await selectLook(page, 'B&W')
+  await joinAsGuest(page)
+
+  assert.ok(await page.getByRole('radio', { name: 'B&W' }).isChecked())
+})
+
+test('shows an event name that contains markup as text', async t => {
+  const { page } = await openInvitation(await createEnvironment(t), { rules: { name: '<b>Al</b> & Bo' } })
+
+  await page.getByLabel('Your name').waitFor()
+
+  assert.equal(await page.getByRole('heading').textContent(), '<b>Al</b> & Bo')
+})
+
+for (const [name, message] of [
+  ['   ', 'Enter a name.'],
+  ['x'.repeat(31), 'That name is too long. Use up to 30 characters.']
+]) {
+  test(`shows "${message}" beside the name field`, async t => {
+    const { page } = await openInvitation(await createEnvironment(t))
+
+    await submitJoinForm(page, name)
+
+    assert.equal(await page.getByRole('alert').textContent(), message)
+  })
+}
+
+test('keeps the typed name when the join request fails', async t => {
+  const { page } = await openInvitation(await createEnvironment(t))
+  await page.route('**/guests', route => route.abort())
+
+  await submitJoinForm(page, 'Søren')
+  await page.getByRole('alert').getByText('We can’t reach Unspool').waitFor()
+
+  assert.equal(await page.getByLabel('Your name').inputValue(), 'Søren')
+})
+
+test('says before joining that the album is host-only', async t => {
+  const { page } = await openInvitation(await createEnvironment(t), { rules: { visibility: 'host_only' } })
+
+  await page.getByLabel('Your name').waitFor()
+
+  assert.ok(await page.getByText('Only the host will see the photos').isVisible())
+})
+
+test('acceptance check 2: a sixth person at a free event sees "This event is full"', async t => {
+  const { server, openGuestPage } = await createEnvironment(t)
+  const event = await server.createEvent()
+  await fillEvent(server, event)
+
+  const page = await openGuestPage({ url: event.join_url })
+  await waitForHeading(page, 'This event is full')
+
+  assert.equal((await listGuestNames(server, event)).length, 5)
+  assert.equal(await page.getByLabel('Your name').count(), 0)
+})
+
+test('replaces the countdown with Join when the host goes live', async t => {
+  const environment = await createEnvironment(t)
+  const { event, page } = await openInvitation(environment, { rules: { state: 'draft' } })
+  await waitForHeading(page, 'Starts at')
+
+  await environment.server.request(event.host, 'POST', `/events/${event.id}/start`)
+  await page.getByLabel('Your name').waitFor()
+
+  assert.equal(await page.getByRole('timer').count(), 0)
+})
+
+test('shows "This event has ended" to someone who never joined', async t => {
+  const { server, openGuestPage } = await createEnvironment(t)
+  const event = await server.createEvent()
+  await server.endEvent(event)
+
+  const page = await openGuestPage({ url: event.join_url })
+  await waitForHeading(page, 'This event has ended')
+
+  assert.equal(await page.getByLabel('Your name').count(), 0)
+})
+
+for (const joinCode of ['2345678ABC', 'SHORT']) {
+  test(`shows the unknown event page for the code ${joinCode}`, async t => {
+    const { server, openGuestPage } = await createEnvironment(t)
+
+    const page = await openGuestPage({ url: `${server.url}/j/${joinCode}` })
+    await waitForHeading(page, 'We can’t find this event')
+
+    assert.ok(await page.getByRole('link', { name: 'Support' }).isVisible())
+  })
+}
+
+test('restores the same guest and counter after a reload', async t => {
+  const { page } = await openLiveEvent(await createEnvironment(t), { photoCount: 3 })
+  await waitForShutter(page)
+
+  await page.reload()
+  await waitForShutter(page)
+
+  assert.equal(await getShotsLeft(page), 13)
+})
+
+for (const [errorName, heading] of [
+  ['NotAllowedError', 'We can’t reach your camera'],
+  ['NotFoundError', 'We can’t find a camera'],
+  ['NotReadableError', 'Your camera is busy']
+]) {
+  test(`shows "${heading}" and takes no guest slot after ${errorName}`, async t => {
+    const environment = await createEnvironment(t)
+    const { event, page } = await openInvitation(environment, { initScript: rejectCamera(errorName) })
+
+    await submitJoinForm(page)
+    await waitForHeading(page, heading)
+
+    assert.deepEqual(await listGuestNames(environment.server, event), [])
+  })
+}
+
+test('joins with the typed name once a denied camera is allowed', async t => {
+  const environment = await createEnvironment(t)
+  const { event, page } = await openInvitation(environment, { initScript: rejectCamera('NotAllowedError') })
+  await submitJoinForm(page, 'D’Arcy')
+  await waitForHeading(page, 'We can’t reach your camera')
+
+  await page.evaluate(() => window.allowCamera())
+  await page.getByRole('button', { name: 'Try again' }).click()
+  await waitForShutter(page)
+
+  assert.deepEqual(await listGuestNames(environment.server, event), ['D’Arcy'])
+})
+
+test('offers Safari and Copy link in an in-app browser without a camera API, and takes no slot', async t => {
+  const environment = await createEnvironment(t)
+  const { event, page } = await openInvitation(environment, {
+    initScript: removeCameraApi,
+    contextOptions: { userAgent: USER_AGENTS.instagram, permissions: ['clipboard-read', 'clipboard-write'] }
+  })
+
+  await submitJoinForm(page)
+  await waitForHeading(page, 'Open this in Safari')
+  await page.getByRole('button', { name: 'Copy link' }).click()
+  await page.getByRole('button', { name: 'Copied' }).waitFor()
+
+  assert.equal(await page.evaluate(() => navigator.clipboard.readText()), event.join_url)
+  assert.deepEqual(await listGuestNames(environment.server, event), [])
+})

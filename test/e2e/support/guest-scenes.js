@@ -1,0 +1,84 @@
+// Arranges events, guests and browsers for the guest page's tests and screenshots.
+
+import { HOUR_MS } from '#shared/time-format.js'
+
+export const USER_AGENTS = {
+  safari: 'Mozilla/5.0 (iPhone; CPU iPhone OS 18_6 like Mac OS X) AppleWebKit/605.1.15 (KHTML, like Gecko) Version/18.6 Mobile/15E148 Safari/604.1',
+  chrome: 'Mozilla/5.0 (Linux; Android 10; K) AppleWebKit/537.36 (KHTML, like Gecko) Chrome/140.0.0.0 Mobile Safari/537.36',
+  instagram: 'Mozilla/5.0 (iPhone; CPU iPhone OS 18_6 like Mac OS X) AppleWebKit/605.1.15 (KHTML, like Gecko) Mobile/15E148 Instagram 390.0.0.28.85'
+}
+
+/** An init script: getUserMedia rejects with `errorName` until the page calls `allowCamera()`. */
+export function rejectCamera (errorName) {
+  return `if (isSecureContext) {
+    navigator.mediaDevices.getUserMedia = async () => { throw new DOMException('', '${errorName}') }
+    window.allowCamera = () => { delete navigator.mediaDevices.getUserMedia }
+  }`
+}
+
+/** An init script. */
+export function removeCameraApi () {
+  delete window.Navigator.prototype.mediaDevices
+}
+
+/** An init script: a share sheet that records what it is given in `window.sharedData`. */
+export function addShareSheet () {
+  navigator.canShare = () => true
+  navigator.share = async data => {
+    window.sharedData = { ...data, hadUserActivation: navigator.userActivation.isActive }
+  }
+}
+
+/** Opens a new event's link in a browser that has not joined. */
+export async function openInvitation ({ server, openGuestPage }, { rules, ...pageOptions } = {}) {
+  const event = await server.createEvent(rules)
+  return { event, page: await openGuestPage({ url: event.join_url, ...pageOptions }) }
+}
+
+export function openGuestBrowser ({ openGuestPage }, { event, guest, ...pageOptions }) {
+  return openGuestPage({ url: event.join_url, deviceToken: guest.deviceToken, ...pageOptions })
+}
+
+async function createGuestWithPhotos (server, { rules, photoCount }) {
+  const event = await server.createEvent(rules)
+  const guest = await server.joinGuest(event, { displayName: 'Zoë' })
+  return { event, guest, photos: await server.addPhotos(guest, photoCount) }
+}
+
+/** Opens a live event as Zoë, who has taken `photoCount` shots. */
+export async function openLiveEvent (environment, { rules, photoCount = 0, ...pageOptions } = {}) {
+  const { event, guest, photos } = await createGuestWithPhotos(environment.server, { rules, photoCount })
+  return { event, guest, photos, page: await openGuestBrowser(environment, { event, guest, ...pageOptions }) }
+}
+
+/** Opens a revealed event as Zoë. Her shots come first, and Arjun's an hour later. */
+export async function openRevealedEvent (environment, options = {}) {
+  const { rules, photoCount = 2, otherPhotoCount = 1, ...pageOptions } = options
+  const { server } = environment
+  const { event, guest, photos } = await createGuestWithPhotos(server, { rules, photoCount })
+  server.clock.advance(HOUR_MS)
+  const otherGuest = await server.joinGuest(event, { displayName: 'Arjun' })
+  const otherPhotos = await server.addPhotos(otherGuest, otherPhotoCount)
+  await server.revealEvent(event)
+  const page = await openGuestBrowser(environment, { event, guest, ...pageOptions })
+  return { event, guest, photos, otherGuest, otherPhotos, page }
+}
+
+/** Opens a revealed album of `guestCount` full rolls of 32. */
+export async function openLargeAlbum (environment, { guestCount, ...pageOptions }) {
+  const { server } = environment
+  const event = await server.createEvent({ tier: 300, shots_per_guest: 32 })
+  const guest = await server.joinGuest(event, { displayName: 'Zoë' })
+  await server.insertPhotos(event, { guestCount, shotsPerGuest: 32 })
+  await server.revealEvent(event)
+  return { event, page: await openGuestBrowser(environment, { event, guest, ...pageOptions }) }
+}
+
+export async function fillEvent (server, event) {
+  for (let index = 0; index < event.tier; index++) await server.joinGuest(event)
+}
+
+export async function createRecoveryUrl (server, { event, guest }) {
+  const response = await server.request(event.host, 'POST', `/events/${event.id}/guests/${guest.id}/recovery-links`)
+  return response.body.url
+}

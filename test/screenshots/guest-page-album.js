@@ -1,0 +1,97 @@
+import {
+  getAlbumPhoto, getViewer, openRoll, waitForHeading, waitForSharpAlbum
+} from '../e2e/support/guest-driver.js'
+import { addShareSheet, openLiveEvent, openRevealedEvent } from '../e2e/support/guest-scenes.js'
+
+const ALBUM = { rules: { name: 'Picos weekend' }, photoCount: 6, otherPhotoCount: 13 }
+const LANDSCAPE = { viewport: { width: 750, height: 340 } }
+
+async function openAlbum (environment, options) {
+  const { page } = await openRevealedEvent(environment, { ...ALBUM, ...options })
+  await waitForSharpAlbum(page)
+  return page
+}
+
+async function openViewer (environment, options) {
+  const page = await openAlbum(environment, { photoCount: 1, otherPhotoCount: 12, ...options })
+  await getAlbumPhoto(page, 3).click()
+  await getViewer(page).getByRole('button', { name: 'Save', disabled: false }).waitFor()
+  return page
+}
+
+async function revealWithRoute (environment, handler) {
+  const { event, page } = await openLiveEvent(environment, { rules: ALBUM.rules })
+  await page.route(/\/photos\?(?!.*guest_id)/, handler)
+  await environment.server.revealEvent(event)
+  return page
+}
+
+export const scenarios = {
+  album: environment => openAlbum(environment),
+
+  'album-landscape': environment => openAlbum(environment, { contextOptions: LANDSCAPE }),
+
+  async 'album-my-roll' (environment) {
+    const page = await openAlbum(environment, { photoCount: 3 })
+    await page.getByRole('radio', { name: 'My roll' }).check()
+    return page
+  },
+
+  async 'album-instant' (environment) {
+    const { page } = await openLiveEvent(environment, { rules: { reveal_mode: 'instant' }, photoCount: 5 })
+    await openRoll(page)
+    await waitForSharpAlbum(page)
+    return page
+  },
+
+  async 'album-offline' (environment) {
+    const page = await openAlbum(environment)
+    await page.context().setOffline(true)
+    await page.getByText('Reconnecting').waitFor()
+    return page
+  },
+
+  async 'album-empty' (environment) {
+    const { page } = await openRevealedEvent(environment, { photoCount: 0, otherPhotoCount: 0 })
+    await waitForHeading(page, 'No photos here')
+    return page
+  },
+
+  async 'album-loading' (environment) {
+    const page = await revealWithRoute(environment, () => {})
+    await page.getByRole('status', { name: 'Loading the album' }).waitFor()
+    return page
+  },
+
+  async 'album-error' (environment) {
+    const page = await revealWithRoute(environment, route => route.abort())
+    await waitForHeading(page, 'The album didn’t load')
+    return page
+  },
+
+  async 'album-private' (environment) {
+    const rules = { ...ALBUM.rules, visibility: 'host_only' }
+    const { page } = await openRevealedEvent(environment, { rules })
+    await waitForHeading(page, 'The host is keeping this album private')
+    return page
+  },
+
+  viewer: environment => openViewer(environment, { initScript: addShareSheet }),
+
+  'viewer-landscape': environment => openViewer(environment, { contextOptions: LANDSCAPE }),
+
+  async 'viewer-offline' (environment) {
+    const page = await openAlbum(environment)
+    await page.context().setOffline(true)
+    await getAlbumPhoto(page, 2).click()
+    await page.getByText('The full-size photo didn’t load.').waitFor()
+    return page
+  },
+
+  async 'viewer-report' (environment) {
+    const page = await openViewer(environment)
+    await page.getByRole('button', { name: 'Report photo' }).click()
+    await waitForHeading(page, 'Report this photo?')
+    return page
+  }
+}
