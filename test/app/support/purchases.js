@@ -1,15 +1,11 @@
-import { screen } from '@testing-library/react-native'
-
 import { createFakeBilling } from '#dev/fakes/billing.js'
 
+import { pressButton } from './host-screens.js'
 import { renderApp } from './render-app.jsx'
 
-export async function pressButton (user, name) {
-  await user.press(await screen.findByRole('button', { name }))
-}
-
 export async function openUpgradePage ({ event, billing = createFakeBilling() }) {
-  const app = await renderApp({ host: event.host, path: `/events/${event.id}/upgrade`, services: { billing } })
+  const path = `/events/${event.id}/upgrade`
+  const app = await renderApp({ host: event.host, path, services: { billing } })
   return { ...app, billing }
 }
 

@@ -39,7 +39,7 @@ export function describePurchase ({ status, store, fromTier, tier, price, errorM
     },
     cancelled: {
       label: 'Not paid',
-      icon: 'close',
+      icon: 'cancel',
       title: 'Payment cancelled',
       message: unchargedNote,
       action: { type: 'pay', label: payLabel },
@@ -88,9 +88,9 @@ export function describePurchase ({ status, store, fromTier, tier, price, errorM
       dismissLabel: 'Not now'
     },
     refused: {
-      label: 'Not confirmed',
+      label: 'Needs a check',
       icon: 'alert-outline',
-      title: 'We couldn’t confirm it',
+      title: 'Payment not confirmed',
       message: `The receipt from ${storeName} wasn’t accepted, so your event still holds ` +
         `${fromTier} guests. If you were charged, tell us and we’ll put it right.`,
       action: { type: 'support', label: 'Contact support' },

@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native'
+import { StyleSheet, useWindowDimensions, View } from 'react-native'
 
 import { FREE_TIER, useOffers } from '#app/api/payments.js'
 import { Button } from '#app/components/common/button.jsx'
@@ -11,7 +11,15 @@ import { spacing } from '#shared/tokens.js'
 
 // Longer prices, such as "Rp 1.099.000", do not fit a narrow phone in display type.
 const MAX_DISPLAY_PRICE_LENGTH = 7
+// Below this width, at the default text size, the full labels wrap beside a price.
+const MIN_FULL_LABEL_WIDTH = 375
 const ROW_HEIGHT = 67
+
+function describeTier ({ tier, shotsPerGuest, isNarrow }) {
+  const photoCount = formatCount(tier * shotsPerGuest, 'photo')
+  if (isNarrow) return { title: `${tier} guests`, description: photoCount }
+  return { title: `Up to ${tier} guests`, description: `${photoCount} at most` }
+}
 
 /** Lists the tiers above `fromTier`. Without it, for a new event, the free tier comes first. */
 export function TierField ({ fromTier, shotsPerGuest, value, onChange }) {
@@ -19,6 +27,8 @@ export function TierField ({ fromTier, shotsPerGuest, value, onChange }) {
   const { offers, error, refetch, isStoreUnreachable } = useOffers(fromTier ?? FREE_TIER)
   const rows = [...(isNewEvent ? [{ tier: FREE_TIER, price: 'Free' }] : []), ...(offers ?? [])]
   const hasLongPrice = rows.some(row => row.price?.length > MAX_DISPLAY_PRICE_LENGTH)
+  const { width, fontScale } = useWindowDimensions()
+  const isNarrow = width / fontScale < MIN_FULL_LABEL_WIDTH
 
   return (
     <View style={styles.field}>
@@ -26,8 +36,7 @@ export function TierField ({ fromTier, shotsPerGuest, value, onChange }) {
         {rows.map(({ tier, price }) => (
           <OptionRow
             key={tier}
-            title={`Up to ${tier} guests`}
-            description={`${formatCount(tier * shotsPerGuest, 'photo')} at most`}
+            {...describeTier({ tier, shotsPerGuest, isNarrow })}
             trailing={<Price price={price} isCompact={hasLongPrice} />}
             isSelected={tier === value}
             onPress={() => onChange(tier)}

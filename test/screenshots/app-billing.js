@@ -1,0 +1,87 @@
+import { pressButton, selectOption } from '../e2e/support/app-driver.js'
+import { advanceToSizeStep, setBillingOutcome } from '../e2e/support/billing-driver.js'
+import { waitForHeading } from '../e2e/support/guest-driver.js'
+
+const LONG_NAME = 'Maximiliana & Bartholomew’s wedding weekend in the mountains'
+
+async function openUpgradePage ({ server, openApp }, { guestCount = 5, ...rules } = {}) {
+  const event = await server.createEvent({ name: 'Picos weekend', shots_per_guest: 24, ...rules })
+  for (let index = 0; index < guestCount; index++) await server.joinGuest(event)
+  return openApp({ token: event.host.token, path: `/events/${event.id}/upgrade` })
+}
+
+async function openSizeChoice (environment, options) {
+  const app = await openUpgradePage(environment, options)
+  await app.getByRole('button', { name: /^Pay \$/ }).waitFor()
+  return app
+}
+
+/** `prepare(app)` runs before Pay is pressed. */
+function createPurchaseScenario ({ title, prepare, ...options }) {
+  return async environment => {
+    const app = await openSizeChoice(environment, options)
+    await prepare?.(app)
+    await app.getByRole('button', { name: /^Pay \$/ }).click()
+    await waitForHeading(app, title)
+    return app
+  }
+}
+
+const createOutcomeScenario = (outcome, title) =>
+  createPurchaseScenario({ title, prepare: app => setBillingOutcome(app, outcome) })
+
+export const scenarios = {
+  async 'wizard-size' ({ server, openApp }) {
+    const host = await server.createHost()
+    const app = await openApp({ token: host.token, path: '/events/new' })
+    await advanceToSizeStep(app)
+    await selectOption(app, /Up to 25 guests/)
+    return app
+  },
+
+  'upgrade-full': environment => openSizeChoice(environment),
+
+  async 'upgrade-localised' (environment) {
+    const app = await openSizeChoice(environment, { tier: 25, guestCount: 18 })
+    await app.evaluate(() => {
+      globalThis.previewServices.billing.getPrices = async () => ({
+        guests_25_to_75: 'Rp 249.000',
+        guests_25_to_150: 'Rp 499.000',
+        guests_25_to_300: 'Rp 1.099.000'
+      })
+    })
+    await pressButton(app, 'Back')
+    await pressButton(app, 'Upgrade')
+    await app.getByText('Rp 1.099.000').waitFor()
+    return app
+  },
+
+  async 'upgrade-largest' (environment) {
+    const app = await openUpgradePage(environment, { tier: 300, guestCount: 40 })
+    await waitForHeading(app, 'This is our biggest size')
+    return app
+  },
+
+  'purchase-paying': createPurchaseScenario({
+    title: 'One moment',
+    prepare: app => app.route('**/payments', () => {})
+  }),
+  'purchase-succeeded': createPurchaseScenario({ title: 'Room for 25 guests' }),
+  'purchase-cancelled': createOutcomeScenario('cancel', 'Payment cancelled'),
+  'purchase-pending': createOutcomeScenario('pending', 'Waiting for approval'),
+  'purchase-failed': createOutcomeScenario('failure', 'Payment didn’t go through'),
+  'purchase-timed-out': createOutcomeScenario('timeout', 'The store took too long'),
+  'purchase-unavailable': createOutcomeScenario('unavailable', 'The store isn’t available'),
+  'purchase-unconfirmed': createPurchaseScenario({
+    title: 'Your payment is safe',
+    name: LONG_NAME,
+    tier: 150,
+    prepare: app => app.route('**/receipt', route => route.abort())
+  }),
+  'purchase-refused': createPurchaseScenario({
+    title: 'Payment not confirmed',
+    prepare: app => app.route('**/receipt', route => route.continue({
+      postData: JSON.stringify({ store: 'app_store', receipt: 'altered' })
+    }))
+  })
+}
