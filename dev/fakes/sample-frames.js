@@ -7,8 +7,15 @@ import frontPhoto from '../../server/dev/photos/portrait.jpg'
 // CanvasKit runs the look shader on the CPU, so the frame is small.
 const FRAME_RECT = { x: 0, y: 0, width: 600, height: 800 }
 
-/** Resolves to a 3:4 frame like a phone's, mirrored for the front camera. */
+const framesByFacing = {}
+
+/** Resolves to a 3:4 frame like a phone's, mirrored for the front camera. Once loaded, it works offline. */
 export async function loadSampleFrame (facing) {
+  framesByFacing[facing] ??= await createFrame(facing)
+  return framesByFacing[facing]
+}
+
+async function createFrame (facing) {
   const asset = facing === 'front' ? frontPhoto : backPhoto
   const photo = Skia.Image.MakeImageFromEncoded(await Skia.Data.fromURI(asset.uri ?? asset))
   const scale = Math.min(photo.width() / FRAME_RECT.width, photo.height() / FRAME_RECT.height)

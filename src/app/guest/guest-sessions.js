@@ -29,7 +29,7 @@ export function createGuestSessions ({ serverUrl, files, telemetry }) {
   let joinCodes = []
   let transport
   let isAppActive = true
-  let loading = null
+  let currentLoad = null
 
   function publish () {
     const getJoinedEvent = joinCode => ({ joinCode, snapshot: sessions.get(joinCode).getSnapshot() })
@@ -67,11 +67,7 @@ export function createGuestSessions ({ serverUrl, files, telemetry }) {
     }
   }
 
-  function wakeSessions () {
-    for (const session of sessions.values()) session.wake()
-  }
-
-  async function loadSessions () {
+  async function loadStoredState () {
     store.update({ status: 'loading' })
     try {
       const headers = { 'X-Device-Token': await loadDeviceToken() }
@@ -88,10 +84,10 @@ export function createGuestSessions ({ serverUrl, files, telemetry }) {
     getSnapshot: store.getSnapshot,
 
     async start () {
-      const thisLoad = loadSessions()
-      loading = thisLoad
+      const thisLoad = loadStoredState()
+      currentLoad = thisLoad
       const loaded = await thisLoad
-      if (loading !== thisLoad) return
+      if (currentLoad !== thisLoad) return
       if (!loaded) return store.update({ status: 'error' })
 
       transport = createGuestTransport({ serverUrl, headers: loaded.headers })
@@ -102,20 +98,25 @@ export function createGuestSessions ({ serverUrl, files, telemetry }) {
     },
 
     stop () {
-      loading = null
+      currentLoad = null
       for (const session of sessions.values()) session.stop()
       sessions.clear()
       joinCodes = []
       store.update({ status: 'loading' })
     },
 
-    wake: wakeSessions,
+    wake () {
+      for (const session of sessions.values()) session.wake()
+    },
 
     setAppActive (isActive) {
       if (isActive === isAppActive) return
       isAppActive = isActive
       updateVisibility()
-      if (isActive) wakeSessions()
+      // A session with an open page has just woken by becoming visible.
+      for (const [joinCode, session] of sessions) {
+        if (isActive && !openPageCodes.includes(joinCode)) session.wake()
+      }
     },
 
     /** Returns the event's session and `close`, for when its page is left. Requires status 'ready'. */

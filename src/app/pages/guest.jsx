@@ -7,6 +7,7 @@ import { CameraScreen } from '#app/components/guest/camera-screen.jsx'
 import { JoinScreen } from '#app/components/guest/join-screen.jsx'
 import { LoadingScreen } from '#app/components/guest/loading-screen.jsx'
 import { RollScreen } from '#app/components/guest/roll-screen.jsx'
+import { ScreenFade } from '#app/components/guest/screen-fade.jsx'
 import {
   EndedScreen, FullScreen, NotFoundScreen, NotStartedScreen, PrivateScreen, RecoveryFailedScreen,
   RemovedScreen, StorageFailedScreen, UnreachableScreen
@@ -31,7 +32,7 @@ const SCREENS = {
   private: PrivateScreen
 }
 
-const PHOTO_SCREENS = { locked: RollScreen, open: AlbumScreen, private: PrivateScreen }
+const PHOTO_SCREEN_NAMES = { locked: 'roll', open: 'album', private: 'private' }
 
 export function GuestPage () {
   const joinCode = parseJoinCode(useParams().joinCode)
@@ -56,13 +57,16 @@ function GuestScreens ({ session }) {
   if (recovery.isPending) return <LoadingScreen />
   if (recovery.error) return <RecoveryFailedScreen recovery={recovery} snapshot={snapshot} />
 
-  const Screen = isCoveringCamera ? PHOTO_SCREENS[snapshot.albumAccess] : SCREENS[snapshot.screen]
+  const screenName = isCoveringCamera ? PHOTO_SCREEN_NAMES[snapshot.albumAccess] : snapshot.screen
+  const Screen = SCREENS[screenName]
   return (
-    <Screen
-      session={session}
-      snapshot={snapshot}
-      onOpenPhotos={() => setHasOpenedPhotos(true)}
-      onBackToCamera={isCoveringCamera ? closePhotos : undefined}
-    />
+    <ScreenFade screenName={screenName} theme={screenName === 'camera' ? 'dark' : 'light'}>
+      <Screen
+        session={session}
+        snapshot={snapshot}
+        onOpenPhotos={() => setHasOpenedPhotos(true)}
+        onBackToCamera={isCoveringCamera ? closePhotos : undefined}
+      />
+    </ScreenFade>
   )
 }

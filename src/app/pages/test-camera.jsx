@@ -34,6 +34,7 @@ function TestCamera ({ look, lastShot, onChangeLook, onOpenGallery }) {
   const [isPickerOpen, setIsPickerOpen] = useState(false)
   const camera = useCamera({ isPaused: isPickerOpen })
   const addShot = useAddTestShot()
+  const header = <Header title='Test camera' caption='Never uploaded' />
 
   function takeShot (captureFrame) {
     const onError = () => showError('That test shot didn’t save. Try again.')
@@ -54,7 +55,7 @@ function TestCamera ({ look, lastShot, onChangeLook, onOpenGallery }) {
     return (
       <CameraUnavailable
         errorCode={camera.errorCode}
-        header={<Header title='Test camera' />}
+        header={header}
         onRetry={() => camera.retry()}
       >
         {lastShot && <Button label='See my test shots' variant='secondary' onPress={onOpenGallery} />}
@@ -63,7 +64,7 @@ function TestCamera ({ look, lastShot, onChangeLook, onOpenGallery }) {
   }
 
   return (
-    <CameraLayout camera={camera} look={look} header={<Header title='Test camera' caption='Never uploaded' />}>
+    <CameraLayout camera={camera} look={look} header={header}>
       <Text variant='secondary' align='center' maxFontSizeMultiplier={1.3}>{LOOKS[look].description}</Text>
       <LookSwitcher looks={LOOK_IDS} value={look} onChange={onChangeLook} />
       <ShutterRow

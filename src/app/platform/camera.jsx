@@ -79,6 +79,7 @@ function LookViewfinder ({ ref, effects, facing, look, isActive, onReadyChange, 
   const photoOutput = usePhotoOutput({ containerFormat: 'jpeg' })
   const outputs = useMemo(() => [photoOutput], [photoOutput])
   const previewEdgeRatio = useRef()
+  const configuredFacing = useRef()
 
   useImperativeHandle(ref, () => ({
     // Only a photo that is written to a file carries a selfie's mirroring in its EXIF on Android.
@@ -94,8 +95,9 @@ function LookViewfinder ({ ref, effects, facing, look, isActive, onReadyChange, 
 
   const handleFrameDrawn = useCallback((width, height) => {
     previewEdgeRatio.current = Math.max(width, height) / Math.min(width, height)
-    onReadyChange(true)
-  }, [onReadyChange])
+    // After a switch, the previous camera's frames still arrive until the session is configured.
+    if (configuredFacing.current === facing) onReadyChange(true)
+  }, [facing, onReadyChange])
 
   const handleFrame = useCallback((frame, render) => {
     'worklet'
@@ -117,6 +119,8 @@ function LookViewfinder ({ ref, effects, facing, look, isActive, onReadyChange, 
       outputs={outputs}
       isActive={isActive}
       orientationSource='device'
+      enablePreviewSizedOutputBuffers
+      onConfigured={() => { configuredFacing.current = facing }}
       onFrame={handleFrame}
       onStopped={handlePause}
       onInterruptionStarted={handlePause}

@@ -4,10 +4,6 @@ import { launchCamera } from 'react-native-image-picker'
 
 import { MAX_PHOTO_EDGE } from '#shared/looks/geometry.js'
 
-import { createServiceError } from './service-error.js'
-
-const ERROR_CODES = { camera_unavailable: 'camera_missing', permission: 'camera_denied' }
-
 export function createImagePicker () {
   return { captureFrame }
 }
@@ -27,12 +23,7 @@ async function captureFrame ({ facing }) {
     presentationStyle: 'fullScreen'
   })
   if (response.didCancel) return null
-  if (response.errorCode) {
-    throw createServiceError({
-      code: ERROR_CODES[response.errorCode] ?? 'capture_failed',
-      message: `launchCamera failed with ${response.errorCode}: ${response.errorMessage}`
-    })
-  }
+  if (response.errorCode) throw new Error(`launchCamera: ${response.errorCode}, ${response.errorMessage}`)
 
   const [{ base64, uri }] = response.assets
   await fs.unlink(uri)

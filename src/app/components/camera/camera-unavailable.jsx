@@ -12,7 +12,7 @@ import { sizes, spacing } from '#shared/tokens.js'
 const CONTENT = {
   camera_denied: {
     title: 'We can’t reach your camera',
-    message: 'To switch it on:',
+    message: 'Unspool needs your permission:',
     stepsTitle: 'Three taps',
     steps: Platform.select({
       android: ['Open Settings below', 'Choose Permissions, then Camera', 'Allow it while using the app'],

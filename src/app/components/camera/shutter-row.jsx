@@ -17,9 +17,13 @@ export function ShutterRow ({ camera, leading, canShoot, isEmpty, onShoot, trail
     <View style={styles.row}>
       <View style={styles.side}>{leading}</View>
       <Shutter disabled={!canShoot || !camera.isReady} isEmpty={isEmpty} onPress={onShoot} />
-      <View style={[styles.side, styles.trailing]}>
+      <View style={[styles.side, styles.trailing, camera.isCapturing && styles.inert]}>
         {camera.canSwitch && (
-          <IconButton icon='camera-flip-outline' label='Switch camera' onPress={() => camera.switchFacing()} />
+          <IconButton
+            icon='camera-flip-outline'
+            label='Switch camera'
+            onPress={() => camera.switchFacing()}
+          />
         )}
         {trailing}
       </View>
@@ -68,6 +72,8 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
   side: { flex: 1, flexDirection: 'row', alignItems: 'center' },
   trailing: { justifyContent: 'flex-end', gap: spacing.xs },
+  // Switching or leaving the camera would abort the capture.
+  inert: { pointerEvents: 'none' },
   ring: {
     width: SHUTTER_SIZE,
     height: SHUTTER_SIZE,

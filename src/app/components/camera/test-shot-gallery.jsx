@@ -21,13 +21,14 @@ export function TestShotGallery ({ shots, onClose }) {
   const styles = useStyles()
   const [openShotId, setOpenShotId] = useState(null)
   const openShot = shots.find(shot => shot.id === openShotId)
+  const caption = shots.length > 0 && formatCount(shots.length, 'shot')
   useBackHandler(onClose)
 
   if (openShot) return <TestShotComparison shot={openShot} onClose={() => setOpenShotId(null)} />
 
   return (
     <Page
-      header={<Header title='Test shots' caption={formatCount(shots.length, 'shot')} onBack={onClose} />}
+      header={<Header title='Test shots' caption={caption} onBack={onClose} />}
       banner={null}
       footer={<BackToCameraButton onPress={onClose} />}
     >

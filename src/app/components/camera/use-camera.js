@@ -20,7 +20,7 @@ export function useCamera ({ isEnabled = true, isPaused = false } = {}) {
   const [deviceIndex, setDeviceIndex] = useState(0)
   const [isStreaming, setIsStreaming] = useState(false)
   const [isFlashSelected, setIsFlashSelected] = useState(false)
-  const [isScreenFlashing, setIsScreenFlashing] = useState(false)
+  const [isCapturing, setIsCapturing] = useState(false)
   const [captureCount, setCaptureCount] = useState(0)
 
   useEffect(() => {
@@ -32,14 +32,17 @@ export function useCamera ({ isEnabled = true, isPaused = false } = {}) {
   const isSelfie = device?.facing === 'front'
   const canFlash = Boolean(device?.hasFlash) || isSelfie
   const isFlashOn = canFlash && isFlashSelected
+  const usesScreenFlash = isFlashOn && !device.hasFlash
 
-  async function captureWithScreenFlash () {
-    setIsScreenFlashing(true)
+  async function captureFrame () {
+    haptics.playShutter()
+    setCaptureCount(count => count + 1)
+    setIsCapturing(true)
     try {
-      await new Promise(resolve => setTimeout(resolve, SCREEN_FLASH_LEAD_MS))
-      return await viewfinderRef.current.captureFrame({ isFlashOn: false })
+      if (usesScreenFlash) await new Promise(resolve => setTimeout(resolve, SCREEN_FLASH_LEAD_MS))
+      return await viewfinderRef.current.captureFrame({ isFlashOn: isFlashOn && !usesScreenFlash })
     } finally {
-      setIsScreenFlashing(false)
+      setIsCapturing(false)
     }
   }
 
@@ -52,8 +55,10 @@ export function useCamera ({ isEnabled = true, isPaused = false } = {}) {
     canSwitch: Boolean(device) && devices.length > 1,
     canFlash,
     isFlashOn,
-    isScreenFlashing,
+    isScreenFlashing: isCapturing && usesScreenFlash,
+    isCapturing,
     captureCount,
+    captureFrame,
     viewfinderProps: device && {
       ref: viewfinderRef,
       facing: device.facing,
@@ -71,13 +76,6 @@ export function useCamera ({ isEnabled = true, isPaused = false } = {}) {
     toggleFlash () {
       haptics.playSelection()
       setIsFlashSelected(!isFlashSelected)
-    },
-
-    captureFrame () {
-      haptics.playShutter()
-      setCaptureCount(count => count + 1)
-      const needsScreenFlash = isFlashOn && !device.hasFlash
-      return needsScreenFlash ? captureWithScreenFlash() : viewfinderRef.current.captureFrame({ isFlashOn })
     }
   }
 }

@@ -66,7 +66,9 @@ export function CameraScreen ({ session, snapshot, onOpenPhotos }) {
     <>
       {isRollFinished && (
         <RollFinished message={getRollFinishedMessage({ snapshot, now: session.now() })} lastShot={lastShot}>
-          {albumAccess !== 'private' && <Button label={photosLabel} variant='outline' onPress={onOpenPhotos} />}
+          {albumAccess !== 'private' && (
+            <Button label={photosLabel} variant='outline' onPress={onOpenPhotos} />
+          )}
         </RollFinished>
       )}
       <View style={styles.notices}>

@@ -1,4 +1,4 @@
-import { useState } from 'react'
+import { useRef, useState } from 'react'
 import { Keyboard, Linking, StyleSheet, View } from 'react-native'
 
 import { CameraUnavailable } from '#app/components/camera/camera-unavailable.jsx'
@@ -24,6 +24,7 @@ import { sizes, spacing } from '#shared/tokens.js'
 import { getRevealLabel } from './describe-reveal.js'
 import { getEventNameVariant } from './event-name-variant.js'
 import { GuestBanner } from './guest-banner.jsx'
+import { RecoveryHint } from './recovery-hint.jsx'
 
 const LOOK_SAMPLES = { normal: normalSample, retro: retroSample, bw: bwSample }
 const LEGAL_PAGES = [
@@ -35,6 +36,7 @@ const LEGAL_PAGES = [
 export function JoinScreen ({ session, snapshot }) {
   const { event } = snapshot
   const cameraDevices = useCameraDevices()
+  const nameInputRef = useRef(null)
   const [name, setName] = useState('')
   const [nameError, setNameError] = useState(null)
   const [isJoining, setIsJoining] = useState(false)
@@ -47,7 +49,11 @@ export function JoinScreen ({ session, snapshot }) {
   // The camera comes first, so that a phone that cannot shoot takes no guest slot.
   async function joinEvent () {
     const errorCode = validateName(name, MAX_GUEST_NAME_LENGTH)
-    if (errorCode) return setNameError(getErrorMessage(errorCode))
+    if (errorCode) {
+      setNameError(getErrorMessage(errorCode))
+      nameInputRef.current.focus()
+      return
+    }
 
     Keyboard.dismiss()
     setIsJoining(true)
@@ -102,8 +108,9 @@ export function JoinScreen ({ session, snapshot }) {
         onChange={look => session.selectLook(look)}
       />
       <TextField
+        ref={nameInputRef}
         label='Your name'
-        hint='No account needed. We’ll ask to use your camera next.'
+        hint='We’ll ask to use your camera next.'
         error={nameError}
         value={name}
         onChangeText={changeName}
@@ -113,6 +120,7 @@ export function JoinScreen ({ session, snapshot }) {
         autoCorrect={false}
         returnKeyType='go'
       />
+      <RecoveryHint />
       <LegalLinks />
     </Page>
   )

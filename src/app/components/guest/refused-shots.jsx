@@ -33,7 +33,9 @@ export function RefusedShots ({ session, snapshot: { refusedTiles, canSaveRefuse
             <Text variant='secondary' color='text'>{getRefusalMessage(shot.refusalCode)}</Text>
             <Text variant='label'>{formatDateTime(shot.takenAt)}</Text>
           </View>
-          {canSaveRefused && shot.refusalCode !== 'image_missing' && <SaveButton session={session} shot={shot} />}
+          {canSaveRefused && shot.refusalCode !== 'image_missing' && (
+            <SaveButton session={session} shot={shot} />
+          )}
         </View>
       ))}
     </FramedSection>

@@ -14,7 +14,7 @@ const STATUS_BADGES = {
 }
 
 /** The blurred `shots`, then `emptyCount` unexposed frames numbered from `firstEmptyNumber`. */
-export function RollGrid ({ shots, emptyCount = 0, firstEmptyNumber }) {
+export function RollGrid ({ shots, emptyCount, firstEmptyNumber }) {
   const styles = useStyles()
 
   return (

@@ -40,12 +40,12 @@ export function RollScreen ({ session, snapshot, onBackToCamera }) {
     >
       <RevealCountdown event={event} clock={session} />
       {isHostOnly && <Notice icon='lock-outline' message='Only the host will see this album.' />}
-      {!isLive && <Text color='textSecondary'>{`${event.name} has ended. Thanks for shooting.`}</Text>}
+      {!isLive && <Text color='textSecondary'>{`${event.name} has ended. Thanks for coming.`}</Text>}
       {isLive && shotsTaken === 0 && (
         <Text color='textSecondary'>Nothing on it yet. Your shots land here, blurred until the reveal.</Text>
       )}
       <RefusedShots session={session} snapshot={snapshot} />
-      <RollGrid shots={shots} emptyCount={shotsLeft} firstEmptyNumber={shotsTaken + 1} />
+      <RollGrid shots={shots} emptyCount={isLive ? shotsLeft : 0} firstEmptyNumber={shotsTaken + 1} />
       {isLive && calendarButton}
     </Page>
   )

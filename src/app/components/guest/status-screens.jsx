@@ -16,9 +16,8 @@ import { getErrorMessage } from '#shared/messages.js'
 import { formatDate, formatTime } from '#shared/time-format.js'
 
 import { GuestBanner } from './guest-banner.jsx'
+import { RecoveryHint } from './recovery-hint.jsx'
 import { RefusedShots } from './refused-shots.jsx'
-
-const RECOVERY_HINT = 'Already joined on another phone or in a browser? The host can give you a code back to your roll.'
 
 function StatusScreen ({ session, snapshot, onBack, footer, children, ...content }) {
   return (
@@ -59,7 +58,7 @@ export function FullScreen ({ snapshot }) {
       title={getErrorMessage('event_full')}
       message='Ask the host to make room. This screen opens as soon as they do.'
     >
-      <Text variant='secondary'>{RECOVERY_HINT}</Text>
+      <RecoveryHint />
     </StatusScreen>
   )
 }
@@ -71,7 +70,7 @@ export function EndedScreen ({ snapshot }) {
       title={getErrorMessage('event_ended')}
       message='The camera is put away, and the album is for those who joined.'
     >
-      <Text variant='secondary'>{RECOVERY_HINT}</Text>
+      <RecoveryHint />
     </StatusScreen>
   )
 }

@@ -1,0 +1,27 @@
+// Drives the guest's screens and the test camera in the app's preview.
+
+/** Opens the event's link in the app, on the phone of `guest` when one is given. */
+export function openEventInApp ({ openApp, event, guest, ...options }) {
+  // The script also runs on about:blank, which has no storage.
+  const initScript = guest &&
+    `if (location.protocol === 'http:') localStorage.setItem('device-token', '${guest.deviceToken}')`
+  return openApp({ path: `/j/${event.join_code}`, initScript, ...options })
+}
+
+export async function joinInApp (page, name) {
+  await page.getByLabel('Your name').fill(name)
+  await page.getByRole('button', { name: 'Pick up the camera' }).click()
+}
+
+export function waitForShutter (page) {
+  return page.getByRole('button', { name: 'Take photo', disabled: false }).waitFor()
+}
+
+export async function takeShotInApp (page, { expectedShotsLeft }) {
+  await page.getByRole('button', { name: 'Take photo' }).click()
+  await page.getByRole('status', { name: new RegExp(`^${expectedShotsLeft} shots? left`) }).waitFor()
+}
+
+export function setCameraAccessError (page, code) {
+  return page.evaluate(code => globalThis.previewServices.camera.setAccessError(code), code)
+}
