@@ -72,7 +72,7 @@ test('shows a QR code whose token returns another device to the roll', async () 
   const album = await createAlbum(server)
   const { user } = await renderGuestDetail(album)
 
-  await user.press(await findButton('Lost their roll?'))
+  await user.press(await findButton('Lost roll?'))
 
   await screen.findByLabelText('Code for Zoë')
   const [, token] = screen.UNSAFE_getByType(QRCode).props.value.split('#recover=')
@@ -84,7 +84,7 @@ test('shows a QR code whose token returns another device to the roll', async () 
 test('offers a retry when the QR code cannot be created', async () => {
   const { user } = await renderGuestDetail(await createAlbum(server))
   const restore = network.intercept(/recovery-links/, 'fail')
-  await user.press(await findButton('Lost their roll?'))
+  await user.press(await findButton('Lost roll?'))
   const retryButton = await findButton('Try again')
   restore()
 

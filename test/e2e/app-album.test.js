@@ -6,8 +6,9 @@ import { HOUR_MS, MINUTE_MS, SECOND_MS } from '#shared/time-format.js'
 
 import { buildExport, readArchive } from '../../server/test/support/archives.js'
 import {
-  dragFingers, getTiles, openAlbum, pressButton, scrollGrid, swipeLeft, waitForImages, waitForText
+  dragFingers, getTiles, openAlbum, scrollGrid, swipeLeft, waitForImages
 } from './support/album-driver.js'
+import { pressButton, waitForText } from './support/app-driver.js'
 import { createEnvironment } from './support/environment.js'
 import {
   getRollItems, getShotsLeft, joinAsGuest, openRoll, takeShots, waitForAllSent

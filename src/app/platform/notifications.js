@@ -58,7 +58,7 @@ async function replaceSchedule (notices) {
   }
 }
 
-// Cancels by id, because a guest's shot counter is a notifee notification too.
+// Cancels by id, because cancelling all would remove a guest's shot counter too.
 async function clear () {
   for (const id of [...await getScheduledIds(), ...await getDisplayedIds()]) {
     await notifee.cancelNotification(id)

@@ -6,16 +6,8 @@ export function openAlbum ({ openApp, event, query = '', ...options }) {
   return openApp({ token: event.host.token, path: `/events/${event.id}/album${query}`, ...options })
 }
 
-export function pressButton (app, name) {
-  return app.getByRole('button', { name, exact: true }).last().click()
-}
-
 export function getTiles (app) {
   return app.getByRole('button', { name: /^(Blurred photo|Photo) by / })
-}
-
-export function waitForText (app, text) {
-  return app.getByText(text).last().waitFor()
 }
 
 /** Resolves to the pixel widths of the loaded images, once `count` are at least `minWidth` wide. */

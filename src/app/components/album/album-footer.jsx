@@ -16,5 +16,5 @@ export function AlbumFooter ({ event, ...saveAllProps }) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  button: { flexGrow: 1, maxWidth: '100%', paddingHorizontal: spacing.sm }
+  button: { flexGrow: 1, maxWidth: '100%', paddingHorizontal: spacing.xs }
 })

@@ -1,7 +1,7 @@
 import { useMemo } from 'react'
 import { StyleSheet, View } from 'react-native'
 
-import { Button } from '#app/components/common/button.jsx'
+import { IconButton } from '#app/components/common/button.jsx'
 import { Text } from '#app/components/common/text.jsx'
 import { formatCount } from '#shared/count-format.js'
 import { spacing } from '#shared/tokens.js'
@@ -25,7 +25,7 @@ export function AlbumSummary ({ event, photos, totalCount, isComplete, guestName
             {formatCount(totalCount, 'photo') + (takers ? ` by ${takers}` : '')}
           </Text>
           {guestName && (
-            <Button label='Everyone' icon='close' variant='secondary' isCompact onPress={onClearFilter} />
+            <IconButton icon='close' label='Show everyone' onPress={onClearFilter} style={styles.clear} />
           )}
         </View>
       )}
@@ -36,6 +36,7 @@ export function AlbumSummary ({ event, photos, totalCount, isComplete, guestName
 const styles = StyleSheet.create({
   summary: { paddingHorizontal: spacing.page },
   countdown: { marginBottom: spacing.md },
-  countRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  countRow: { flexDirection: 'row', alignItems: 'center' },
+  clear: { marginRight: -spacing.md },
   count: { flex: 1, minWidth: 0 }
 })

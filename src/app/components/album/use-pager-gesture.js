@@ -65,7 +65,6 @@ export function usePagerGesture ({ photoId, index, count, stageSize, imageSize, 
     }
 
     const pan = Gesture.Pan()
-      .withTestId('viewer-pan')
       .minDistance(MIN_PAN_DISTANCE)
       .averageTouches(true)
       .onStart(() => panMode.set('none'))

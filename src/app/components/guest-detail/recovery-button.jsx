@@ -17,7 +17,7 @@ export function RecoveryButton ({ event, guest, style }) {
   return (
     <>
       <Button
-        label='Lost their roll?'
+        label='Lost roll?'
         icon='qrcode'
         variant='secondary'
         style={style}

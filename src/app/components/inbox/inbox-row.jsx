@@ -17,17 +17,17 @@ const KINDS = {
     title: 'Your album is ready',
     icon: 'filmstrip',
     hasCover: true,
-    getDetail: item => formatCount(item.photo_count, 'photo')
+    getDetail: item => `${item.event_name} · ${formatCount(item.photo_count, 'photo')}`
   },
   payment: {
     title: 'Payment received',
     icon: 'receipt-text-outline',
-    getDetail: item => formatCount(item.tier, 'guest')
+    getDetail: item => `${item.event_name} · ${formatCount(item.tier, 'guest')}`
   },
   photo_reported: {
     title: 'A guest reported a photo',
     icon: 'flag-outline',
-    getDetail: () => 'Take a look'
+    getDetail: item => item.event_name
   }
 }
 
@@ -35,7 +35,7 @@ export function InboxRow ({ item, now, isLast, onPress }) {
   const styles = useStyles()
   const { title, icon, hasCover, getDetail } = KINDS[item.kind]
   const cover = hasCover && item.cover_photo
-  const detail = `${item.event_name} · ${getDetail(item)}`
+  const detail = getDetail(item)
   const age = formatTimeAgo(item.created_at, now)
 
   return (
