@@ -1,4 +1,4 @@
-// Builds both release bundles as the native builds do, compiles them to Hermes bytecode in
+// Builds both release bundles with the native builds' bundler, compiles them to Hermes bytecode in
 // dist/native/, and fails when one holds a module from outside the app's own sources.
 
 import { execFileSync } from 'node:child_process'

@@ -1,4 +1,4 @@
-import { pressButton, selectOption } from '../e2e/support/app-driver.js'
+import { openDashboard, pressButton, selectOption } from '../e2e/support/app-driver.js'
 import { advanceToSizeStep, setBillingOutcome } from '../e2e/support/billing-driver.js'
 import { waitForHeading } from '../e2e/support/guest-driver.js'
 
@@ -53,6 +53,15 @@ export const scenarios = {
     await pressButton(app, 'Back')
     await pressButton(app, 'Upgrade')
     await app.getByText('Rp 1.099.000').waitFor()
+    return app
+  },
+
+  async 'upgrade-not-loaded' ({ server, openApp }) {
+    const event = await server.createEvent()
+    const app = await openDashboard({ openApp, event })
+    await app.route('**/offers?*', route => route.abort())
+    await pressButton(app, 'Upgrade')
+    await app.getByRole('button', { name: 'Try again' }).waitFor()
     return app
   },
 
