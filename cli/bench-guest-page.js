@@ -9,7 +9,12 @@ import { measurePhotoSize, measureShutter } from './bench-guest-page/camera.js'
 import { measureLoad } from './bench-guest-page/load.js'
 
 // Each returns a list of `{ name, value, unit, limit }`; `limit` is optional.
-const BENCHMARKS = { load: measureLoad, shutter: measureShutter, photo: measurePhotoSize, album: measureAlbum }
+const BENCHMARKS = {
+  load: measureLoad,
+  shutter: measureShutter,
+  photo: measurePhotoSize,
+  album: measureAlbum
+}
 
 function printResult ({ name, value, unit, limit = Infinity }) {
   const isMet = value <= limit
@@ -20,7 +25,9 @@ function printResult ({ name, value, unit, limit = Infinity }) {
 
 const selectedNames = process.argv.length > 2 ? process.argv.slice(2) : Object.keys(BENCHMARKS)
 const unknownName = selectedNames.find(name => !(name in BENCHMARKS))
-if (unknownName) throw new Error(`unknown benchmark ${unknownName}; expected one of ${Object.keys(BENCHMARKS)}`)
+if (unknownName) {
+  throw new Error(`unknown benchmark ${unknownName}; expected one of ${Object.keys(BENCHMARKS)}`)
+}
 
 console.log(`${cpus().length} × ${cpus()[0].model}, Node ${process.version}`)
 await withBuiltClients({ includesApp: false }, async () => {

@@ -2,7 +2,13 @@
 import { BYTES_PER_KB, getMedian } from './statistics.js'
 
 const RUN_COUNT = 5
-const NETWORK = { offline: false, latency: 400, downloadThroughput: 400_000 / 8, uploadThroughput: 400_000 / 8 }
+const BYTES_PER_SECOND = 400_000 / 8
+const NETWORK = {
+  offline: false,
+  latency: 400,
+  downloadThroughput: BYTES_PER_SECOND,
+  uploadThroughput: BYTES_PER_SECOND
+}
 
 // An init script. Join is usable in the first frame that shows its name field.
 function recordJoinTime () {
@@ -19,12 +25,19 @@ function recordJoinTime () {
 async function readLoadFigures () {
   const usableMs = await window.joinTime
   await document.fonts.ready
+  const cameraChunk = await new Promise(resolve => {
+    new PerformanceObserver(list => {
+      const entry = list.getEntries().find(({ name }) => /deferred-modules.*\.js$/.test(name))
+      if (entry) resolve(entry)
+    }).observe({ type: 'resource', buffered: true })
+  })
   await Promise.all([...document.images].map(image => image.decode()))
   const entries = [...performance.getEntriesByType('navigation'), ...performance.getEntriesByType('resource')]
   const invitation = entries.find(entry => entry.name.includes('/invitations/'))
   const sumBytes = selection => selection.reduce((sum, entry) => sum + entry.transferSize, 0)
   return {
     usableMs,
+    cameraLoadedMs: cameraChunk.responseEnd,
     bytesBeforeJoin: sumBytes(entries.filter(entry => entry.startTime < invitation.responseEnd)),
     totalBytes: sumBytes(entries)
   }
@@ -65,6 +78,7 @@ export async function measureLoad (environment) {
       value: getMedianOf('usableMs'),
       unit: 'ms',
       limit: 2500
-    }
+    },
+    { name: 'Camera and album code loaded, in the background', value: getMedianOf('cameraLoadedMs'), unit: 'ms' }
   ]
 }

@@ -4,15 +4,15 @@ import { render } from 'preact'
 import { parseJoinLink } from '#shared/join-link.js'
 import { App } from '#web/app.jsx'
 import { createNavigation } from '#web/browser/navigation.js'
-import { createCamera } from '#web/camera/camera.js'
+import { createDeferredLoader } from '#web/deferred-loader.js'
 import { ServicesContext } from '#web/hooks/use-services.js'
 import { UnknownLinkPage } from '#web/pages/unknown-link.jsx'
 import { createBrowserSession } from '#web/platform/browser-session.js'
 
 function startApp ({ joinCode }) {
   const { session, telemetry } = createBrowserSession({ joinCode })
-  const camera = createCamera({ telemetry })
-  const services = { session, telemetry, camera, navigation: createNavigation() }
+  const deferredLoader = createDeferredLoader({ telemetry })
+  const services = { session, telemetry, deferredLoader, navigation: createNavigation() }
   session.start()
   return <ServicesContext.Provider value={services}><App /></ServicesContext.Provider>
 }

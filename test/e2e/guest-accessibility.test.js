@@ -7,7 +7,8 @@ import { scenarios as albumScenarios } from '../screenshots/guest-page-album.js'
 import { scenarios as cameraScenarios } from '../screenshots/guest-page-camera.js'
 import { scenarios as joinScenarios } from '../screenshots/guest-page-join.js'
 import { createEnvironment } from './support/environment.js'
-import { getShutter } from './support/guest-driver.js'
+import { getShutter, takeShot } from './support/guest-driver.js'
+import { openLiveEvent } from './support/guest-scenes.js'
 
 const SCENARIOS = { ...joinScenarios, ...cameraScenarios, ...albumScenarios }
 
@@ -56,6 +57,16 @@ for (const [name, openScenario] of Object.entries(SCENARIOS)) {
     })
   })
 }
+
+test('fades the counter and the new frame instead of moving them under reduced motion', async t => {
+  const { page } = await openLiveEvent(await createEnvironment(t), { contextOptions: { reducedMotion: 'reduce' } })
+
+  await takeShot(page)
+
+  const animationNames = await page.locator('.shot-counter-digit[data-previous], .roll-button-frame')
+    .evaluateAll(elements => elements.map(element => window.getComputedStyle(element).animationName))
+  assert.deepEqual(animationNames, ['fade-in', 'fade-in'])
+})
 
 describe('the camera', () => {
   for (const viewport of CAMERA_VIEWPORTS) {

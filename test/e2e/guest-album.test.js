@@ -68,13 +68,13 @@ test('acceptance check 5: a guest of a revealed host-only event sees only the pr
 
 test('acceptance check 6: a removed guest’s three photos leave another guest’s open album', async t => {
   const environment = await createEnvironment(t)
-  const { event, otherGuest, page } = await openRevealedEvent(environment, { photoCount: 1, otherPhotoCount: 3 })
-  await getAlbumPhoto(page, 4).waitFor()
+  const { event, otherGuest, page } = await openRevealedEvent(environment, { otherPhotoCount: 3 })
+  await getAlbumPhoto(page, 5).waitFor()
 
   await environment.server.removeGuest(event, otherGuest)
-  await page.getByRole('radio', { name: 'Everyone 1' }).waitFor()
+  await page.getByRole('radio', { name: 'Everyone 2' }).waitFor()
 
-  assert.deepEqual(await listTakers(page), ['Zoë'])
+  assert.deepEqual(await listTakers(page), ['Zoë', 'Zoë'])
 })
 
 test('acceptance check 7: the viewer moves on when the host deletes the open photo', async t => {
@@ -123,6 +123,57 @@ test('renders fewer than 60 tiles at the end of 9,600 photos', async t => {
 
   const tileCount = await getAlbumPhotos(page).count()
   assert.ok(tileCount < 60, `tileCount is ${tileCount}`)
+})
+
+test('keeps the same photos in view when the phone is rotated', async t => {
+  const { page } = await openLargeAlbum(await createEnvironment(t), { guestCount: 20 })
+  await scrollToPhoto(page, 500)
+  await getAlbumPhoto(page, 500).evaluate(tile => window.scrollBy(0, tile.getBoundingClientRect().top))
+  await getAlbumPhoto(page, 518).waitFor()
+
+  await page.setViewportSize({ width: 750, height: 340 })
+  await page.waitForFunction(() => document.querySelector('.album-row').children.length === 4)
+
+  const { y } = await getAlbumPhoto(page, 500).boundingBox()
+  assert.ok(y >= -1 && y < 340, `photo 500 is at y ${y}`)
+})
+
+test('keeps the open photo when the phone is rotated', async t => {
+  const { page } = await openLargeAlbum(await createEnvironment(t), { guestCount: 2 })
+  await scrollToPhoto(page, 40)
+  await openViewer(page, 40)
+
+  await page.setViewportSize({ width: 750, height: 340 })
+  await page.keyboard.press('ArrowRight')
+  await waitForViewerPosition(page, '41 / 64')
+
+  assert.equal((await getViewer(page).getByRole('img').boundingBox()).x, 0)
+})
+
+test('jumps to the chosen hour of a long album', async t => {
+  const { page } = await openLargeAlbum(await createEnvironment(t), { guestCount: 20, extraHourCount: 2 })
+  await page.getByRole('option').nth(2).waitFor({ state: 'attached' })
+  const title = await page.getByRole('option').nth(1).textContent()
+
+  await page.getByLabel('Jump to a time').selectOption(title)
+
+  const { y } = await page.getByRole('heading', { name: title }).boundingBox()
+  assert.equal(Math.round(Math.abs(y)), 0)
+})
+
+test('loads a failed thumbnail again when the connection returns', async t => {
+  const { page } = await openRevealedEvent(await createEnvironment(t))
+  await page.route('**/thumbnail', route => route.abort())
+  await page.reload()
+  await getAlbumPhoto(page, 1).waitFor()
+  await page.context().setOffline(true)
+  await page.getByText('Reconnecting…').waitFor()
+  await page.unroute('**/thumbnail')
+
+  await page.context().setOffline(false)
+  await page.locator('.photo-tile-loaded').nth(2).waitFor()
+
+  assert.ok(await getAlbumPhoto(page, 1).locator('img').evaluate(image => image.naturalWidth > 0))
 })
 
 test('moves through the viewer with the arrow keys', async t => {

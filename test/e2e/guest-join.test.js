@@ -64,6 +64,21 @@ test('keeps the typed name when the join request fails', async t => {
   assert.equal(await page.getByLabel('Your name').inputValue(), 'Søren')
 })
 
+test('joins after a reload when the camera’s script failed to load', async t => {
+  const { server, openGuestPage } = await createEnvironment(t)
+  const event = await server.createEvent()
+  const page = await openGuestPage({ url: 'about:blank' })
+  await page.route('**/deferred-modules-*.js', route => route.abort())
+  await page.goto(event.join_url)
+  await waitForHeading(page, 'The camera didn’t load')
+  await page.unrouteAll()
+
+  await page.getByRole('button', { name: 'Reload' }).click()
+  await joinAsGuest(page)
+
+  assert.equal(await getShotsLeft(page), 16)
+})
+
 test('says before joining that the album is host-only', async t => {
   const { page } = await openInvitation(await createEnvironment(t), { rules: { visibility: 'host_only' } })
 

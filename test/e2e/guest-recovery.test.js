@@ -3,7 +3,8 @@ import { test } from 'node:test'
 
 import { createEnvironment } from './support/environment.js'
 import {
-  getShotsLeft, getShutter, openRoll, takeShot, waitForAllSent, waitForHeading, waitForShotsLeft, waitForShutter
+  getShotsLeft, getShutter, openRoll, takeShot, waitForAllSent, waitForHeading, waitForShotsLeft,
+  waitForShutter
 } from './support/guest-driver.js'
 import { createRecoveryUrl, openInvitation, openLiveEvent } from './support/guest-scenes.js'
 

@@ -1,7 +1,9 @@
 import {
   getAlbumPhoto, getViewer, openRoll, waitForHeading, waitForSharpAlbum
 } from '../e2e/support/guest-driver.js'
-import { addShareSheet, openLiveEvent, openRevealedEvent } from '../e2e/support/guest-scenes.js'
+import {
+  addShareSheet, openLargeAlbum, openLiveEvent, openRevealedEvent
+} from '../e2e/support/guest-scenes.js'
 
 const ALBUM = { rules: { name: 'Picos weekend' }, photoCount: 6, otherPhotoCount: 13 }
 const LANDSCAPE = { viewport: { width: 750, height: 340 } }
@@ -19,6 +21,18 @@ async function openViewer (environment, options) {
   return page
 }
 
+// An init script: holds every blurred cover 1.4 s into the reveal.
+function freezeReveal () {
+  setInterval(() => {
+    for (const animation of document.getAnimations()) {
+      if (animation.animationName !== 'photo-reveal') continue
+      animation.pause()
+      animation.currentTime = 1400
+      animation.effect.target.onanimationend = event => event.stopPropagation()
+    }
+  }, 50)
+}
+
 async function revealWithRoute (environment, handler) {
   const { event, page } = await openLiveEvent(environment, { rules: ALBUM.rules })
   await page.route(/\/photos\?(?!.*guest_id)/, handler)
@@ -30,6 +44,19 @@ export const scenarios = {
   album: environment => openAlbum(environment),
 
   'album-landscape': environment => openAlbum(environment, { contextOptions: LANDSCAPE }),
+
+  async 'album-long' (environment) {
+    const { page } = await openLargeAlbum(environment, { guestCount: 40, extraHourCount: 2 })
+    await waitForSharpAlbum(page)
+    await page.getByLabel('Jump to a time').selectOption({ index: 1 })
+    return page
+  },
+
+  async 'album-revealing' (environment) {
+    const { page } = await openRevealedEvent(environment, { ...ALBUM, initScript: freezeReveal })
+    await page.locator('.photo-tile-loaded').nth(8).waitFor()
+    return page
+  },
 
   async 'album-my-roll' (environment) {
     const page = await openAlbum(environment, { photoCount: 3 })

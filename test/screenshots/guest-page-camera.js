@@ -1,6 +1,7 @@
 import { HOUR_MS } from '#shared/time-format.js'
 import {
-  openRoll, takeShot, takeShots, waitForAllSent, waitForHeading, waitForPendingCount, waitForShutter
+  getShutter, openRoll, takeShot, takeShots, waitForAllSent, waitForHeading, waitForPendingCount,
+  waitForShutter
 } from '../e2e/support/guest-driver.js'
 import { openLiveEvent, removeCameraApi, USER_AGENTS } from '../e2e/support/guest-scenes.js'
 
@@ -57,8 +58,10 @@ export const scenarios = {
   'camera-tall': async environment =>
     (await openCamera(environment, { contextOptions: { viewport: { width: 390, height: 780 } } })).page,
 
-  'camera-landscape': async environment =>
-    (await openCamera(environment, { contextOptions: LANDSCAPE, cameraSize: { width: 1024, height: 768 } })).page,
+  async 'camera-landscape' (environment) {
+    const cameraSize = { width: 1024, height: 768 }
+    return (await openCamera(environment, { contextOptions: LANDSCAPE, cameraSize })).page
+  },
 
   async 'camera-starting' (environment) {
     const { page } = await openLiveEvent(environment, { rules: RULES, initScript: ignoreCameraPrompt })
@@ -88,6 +91,21 @@ export const scenarios = {
     await page.context().setOffline(true)
     await takeShot(page)
     await page.getByText('out of space').waitFor()
+    return page
+  },
+
+  async 'camera-shot-failed' (environment) {
+    const initScript = () => { window.HTMLCanvasElement.prototype.toBlob = callback => callback(null) }
+    const { page } = await openCamera(environment, { initScript })
+    await getShutter(page).click()
+    await page.getByText('no shot was used').waitFor()
+    return page
+  },
+
+  async 'camera-no-graphics' (environment) {
+    const initScript = () => { window.HTMLCanvasElement.prototype.getContext = () => null }
+    const { page } = await openLiveEvent(environment, { initScript })
+    await waitForHeading(page, 'The viewfinder won’t start')
     return page
   },
 

@@ -1,6 +1,7 @@
 import { submitJoinForm, waitForHeading } from '../e2e/support/guest-driver.js'
 import {
-  createRecoveryUrl, fillEvent, openInvitation, openLiveEvent, rejectCamera, removeCameraApi, USER_AGENTS
+  breakRendering, createRecoveryUrl, fillEvent, openInvitation, openLiveEvent, rejectCamera, removeCameraApi,
+  USER_AGENTS
 } from '../e2e/support/guest-scenes.js'
 
 const RULES = { name: 'Picos weekend', shots_per_guest: 24, default_look: 'retro' }
@@ -79,6 +80,21 @@ export const scenarios = {
     await page.route('**/invitations/*', route => route.abort())
     await page.goto(event.join_url)
     await waitForHeading(page, 'We can’t reach Unspool')
+    return page
+  },
+
+  async 'incomplete-load' ({ server, openGuestPage }) {
+    const event = await server.createEvent(RULES)
+    const page = await openGuestPage({ url: 'about:blank' })
+    await page.route('**/deferred-modules-*.js', route => route.abort())
+    await page.goto(event.join_url)
+    await waitForHeading(page, 'The camera didn’t load')
+    return page
+  },
+
+  async crash (environment) {
+    const { page } = await openInvitation(environment, { initScript: breakRendering })
+    await waitForHeading(page, 'The film jammed')
     return page
   },
 

@@ -1,3 +1,5 @@
+import { useCallback } from 'preact/hooks'
+
 import { useServices } from './use-services.js'
 import { useStore } from './use-store.js'
 
@@ -9,13 +11,13 @@ export function useHistoryValue (key) {
   const { navigation } = useServices()
   const value = useStore(navigation).state[key]
 
-  function open (nextValue) {
-    if (!value) navigation.push({ [key]: nextValue })
-  }
+  const open = useCallback(nextValue => {
+    if (!navigation.getSnapshot().state[key]) navigation.push({ [key]: nextValue })
+  }, [navigation, key])
 
-  function close () {
-    if (value) navigation.goBack()
-  }
+  const close = useCallback(() => {
+    if (navigation.getSnapshot().state[key]) navigation.goBack()
+  }, [navigation, key])
 
   return [value, open, close]
 }

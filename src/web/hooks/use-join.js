@@ -7,11 +7,13 @@ import { useServices } from './use-services.js'
  * `step` is idle, camera or request.
  */
 export function useJoin () {
-  const { session, camera } = useServices()
+  const { session, deferredLoader } = useServices()
   const [state, setState] = useState({ step: 'idle' })
 
   async function join (displayName) {
     setState(({ cameraErrorKind }) => ({ step: 'camera', cameraErrorKind }))
+    const { camera, hasFailed } = await deferredLoader.load()
+    if (hasFailed) return
     if (!await camera.start()) {
       setState({ step: 'idle', cameraErrorKind: camera.getSnapshot().errorKind })
       return

@@ -5,7 +5,7 @@ import { useStore } from './use-store.js'
 
 export const ServicesContext = createContext(null)
 
-/** Returns `{ session, camera, navigation, telemetry }`. */
+/** Returns `{ session, deferredLoader, navigation, telemetry }`. */
 export function useServices () {
   return useContext(ServicesContext)
 }
@@ -14,6 +14,11 @@ export function useSessionSnapshot () {
   return useStore(useServices().session)
 }
 
+/** For a joined guest's pages, which render only once the camera has loaded. */
+export function useCamera () {
+  return useServices().deferredLoader.getSnapshot().camera
+}
+
 export function useCameraSnapshot () {
-  return useStore(useServices().camera)
+  return useStore(useCamera())
 }

@@ -1,12 +1,13 @@
 import { useState } from 'preact/hooks'
 
-import { useCameraSnapshot, useServices, useSessionSnapshot } from './use-services.js'
+import { useCamera, useCameraSnapshot, useServices, useSessionSnapshot } from './use-services.js'
 
 const VIBRATION_MS = 15
 
 /** `exposureCount` increases at the tap, before the shot is encoded, to give feedback at once. */
 export function useShutter () {
-  const { session, camera } = useServices()
+  const { session } = useServices()
+  const camera = useCamera()
   const { canShoot } = useSessionSnapshot()
   const { status } = useCameraSnapshot()
   const [exposureCount, setExposureCount] = useState(0)

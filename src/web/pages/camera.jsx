@@ -4,10 +4,10 @@ import { CameraBody } from '#web/components/camera/camera-body.jsx'
 import { CameraHelp } from '#web/components/camera/camera-help.jsx'
 import { Button } from '#web/components/common/button.jsx'
 import { useHistoryValue } from '#web/hooks/use-history-value.js'
-import { useCameraSnapshot, useServices, useSessionSnapshot } from '#web/hooks/use-services.js'
+import { useCamera, useCameraSnapshot, useSessionSnapshot } from '#web/hooks/use-services.js'
 
 export function CameraPage () {
-  const { camera } = useServices()
+  const camera = useCamera()
   const { look, shotsLeft } = useSessionSnapshot()
   const { status, errorKind } = useCameraSnapshot()
   const [, openView] = useHistoryValue('view')

@@ -21,7 +21,7 @@ function ClosedPage ({ icon, errorCode, text, children }) {
 }
 
 export function FullPage () {
-  const text = 'Every camera is taken. Ask the host to make room, and this page will let you in.'
+  const text = 'Every camera is taken. Ask the host to make room, and keep this page open.'
   return (
     <ClosedPage icon={mdiAccountGroupOutline} errorCode='event_full' text={text}>
       <RecoveryHint />

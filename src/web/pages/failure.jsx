@@ -2,15 +2,11 @@ import { mdiAlertOutline, mdiRefresh, mdiWifiOff } from '@mdi/js'
 
 import { Button } from '#web/components/common/button.jsx'
 import { MessagePage } from '#web/components/layout/message-page.jsx'
-import { useRequest } from '#web/hooks/use-request.js'
 import { useServices } from '#web/hooks/use-services.js'
 
 export function UnreachablePage () {
   const { session } = useServices()
-  const retry = useRequest(session.wake)
-  const footer = (
-    <Button icon={mdiRefresh} isBusy={retry.status === 'pending'} onClick={() => retry.send()}>Try again</Button>
-  )
+  const footer = <Button icon={mdiRefresh} onClick={() => session.wake()}>Try again</Button>
 
   return (
     <MessagePage icon={mdiWifiOff} title='We can’t reach Unspool' footer={footer}>
@@ -21,11 +17,21 @@ export function UnreachablePage () {
   )
 }
 
-export function CrashPage () {
-  const footer = <Button icon={mdiRefresh} onClick={() => window.location.reload()}>Reload</Button>
+function ReloadButton () {
+  return <Button icon={mdiRefresh} onClick={() => window.location.reload()}>Reload</Button>
+}
 
+export function IncompleteLoadPage () {
   return (
-    <MessagePage icon={mdiAlertOutline} title='The film jammed' footer={footer}>
+    <MessagePage icon={mdiWifiOff} title='The camera didn’t load' footer={<ReloadButton />}>
+      <p class='secondary'>The connection dropped. Check your signal, then reload.</p>
+    </MessagePage>
+  )
+}
+
+export function CrashPage () {
+  return (
+    <MessagePage icon={mdiAlertOutline} title='The film jammed' footer={<ReloadButton />}>
       <p class='secondary'>Something went wrong on this page. Reload it to carry on with your roll.</p>
     </MessagePage>
   )

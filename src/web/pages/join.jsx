@@ -20,7 +20,7 @@ import { useJoin } from '#web/hooks/use-join.js'
 import { useSessionSnapshot } from '#web/hooks/use-services.js'
 
 const FORM_ID = 'join-form'
-const BUTTON_LABELS = { idle: 'Pick up the camera', camera: 'Allow the camera…', request: 'Loading your film…' }
+const BUTTON_LABELS = { idle: 'Pick up the camera', camera: 'Opening the camera…', request: 'Loading your film…' }
 
 function getNameError ({ name, hasSubmitted }) {
   const code = validateName(name, MAX_GUEST_NAME_LENGTH)

@@ -95,6 +95,10 @@ canvas {
   text-transform: uppercase;
 }
 
+.headline-large {
+  font-size: min(var(--font-size-headline-large), max(8.5vw, 1.75rem), 12vw);
+}
+
 .headline-small {
   font-size: min(var(--font-size-headline-small), 10vw);
 }

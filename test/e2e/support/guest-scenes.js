@@ -29,6 +29,15 @@ export function addShareSheet () {
   }
 }
 
+/** An init script: makes rendering Join throw. */
+export function breakRendering () {
+  const createElement = document.createElementNS.bind(document)
+  document.createElementNS = (namespace, tagName) => {
+    if (tagName === 'form') throw new Error('injected render failure')
+    return createElement(namespace, tagName)
+  }
+}
+
 /** Opens a new event's link in a browser that has not joined. */
 export async function openInvitation ({ server, openGuestPage }, { rules, ...pageOptions } = {}) {
   const event = await server.createEvent(rules)
@@ -64,11 +73,12 @@ export async function openRevealedEvent (environment, options = {}) {
   return { event, guest, photos, otherGuest, otherPhotos, page }
 }
 
-/** Opens a revealed album of `guestCount` full rolls of 32. */
-export async function openLargeAlbum (environment, { guestCount, ...pageOptions }) {
+/** Opens a revealed album of `guestCount` full rolls of 32, taken over 1 + `extraHourCount` hours. */
+export async function openLargeAlbum (environment, { guestCount, extraHourCount = 0, ...pageOptions }) {
   const { server } = environment
   const event = await server.createEvent({ tier: 300, shots_per_guest: 32 })
   const guest = await server.joinGuest(event, { displayName: 'Zoë' })
+  server.clock.advance(extraHourCount * HOUR_MS)
   await server.insertPhotos(event, { guestCount, shotsPerGuest: 32 })
   await server.revealEvent(event)
   return { event, page: await openGuestBrowser(environment, { event, guest, ...pageOptions }) }

@@ -1,34 +1,18 @@
 import './album-grid.css'
-import { useLayoutEffect, useMemo, useRef, useState } from 'preact/hooks'
+import { useMemo, useRef } from 'preact/hooks'
 
 import { groupAlbumRows } from '#shared/album-rows.js'
 import { useElementWidth } from '#web/hooks/use-element-width.js'
+import { HourPicker } from './hour-picker.jsx'
 import { PhotoTile } from './photo-tile.jsx'
-import { findRowAt, getColumnCount, getRowOffsets, TILE_GAP } from './row-layout.js'
+import { getColumnCount, getRowOffsets, TILE_GAP } from './row-layout.js'
+import { useVisibleRows } from './use-visible-rows.js'
 
 const HEADING_HEIGHT_REM = 2.25
-const OVERSCAN_PX = 600
+const MIN_PHOTO_COUNT_FOR_HOUR_PICKER = 60
 
 function getHeadingHeight () {
   return HEADING_HEIGHT_REM * parseFloat(window.getComputedStyle(document.documentElement).fontSize)
-}
-
-function useVisibleRange ({ gridRef, offsets }) {
-  const [firstIndex, setFirstIndex] = useState(0)
-  const [lastIndex, setLastIndex] = useState(0)
-
-  useLayoutEffect(() => {
-    function updateRange () {
-      const viewportTop = -gridRef.current.getBoundingClientRect().top
-      setFirstIndex(findRowAt({ offsets, position: viewportTop - OVERSCAN_PX }))
-      setLastIndex(findRowAt({ offsets, position: viewportTop + window.innerHeight + OVERSCAN_PX }))
-    }
-    updateRange()
-    window.addEventListener('scroll', updateRange, { passive: true })
-    return () => window.removeEventListener('scroll', updateRange)
-  }, [gridRef, offsets])
-
-  return { firstIndex, lastIndex }
 }
 
 function AlbumRow ({ row, top, height, isRevealing, onOpenPhoto }) {
@@ -60,12 +44,20 @@ export function AlbumGrid ({ photos, isRevealing, onOpenPhoto }) {
     () => getRowOffsets({ rows, gridWidth, columnCount, headingHeight: getHeadingHeight() }),
     [rows, gridWidth, columnCount]
   )
-  const { firstIndex, lastIndex } = useVisibleRange({ gridRef, offsets })
+  const { firstIndex, topIndex, lastIndex, scrollToRow } =
+    useVisibleRows({ gridRef, gridWidth, rows, offsets })
   const visibleRows = gridWidth > 0 ? rows.slice(firstIndex, lastIndex + 1) : []
-  const style = { height: `${offsets.at(-1)}px`, '--column-count': columnCount, '--tile-gap': `${TILE_GAP}px` }
+  const style = {
+    height: `${offsets.at(-1)}px`,
+    '--column-count': columnCount,
+    '--tile-gap': `${TILE_GAP}px`
+  }
 
   return (
     <div ref={gridRef} class='album-grid' style={style}>
+      {photos.length >= MIN_PHOTO_COUNT_FOR_HOUR_PICKER && (
+        <HourPicker rows={rows} topIndex={topIndex} onSelectRow={scrollToRow} />
+      )}
       {visibleRows.map((row, index) => (
         <AlbumRow
           key={row.key}

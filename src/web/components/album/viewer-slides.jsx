@@ -4,6 +4,10 @@ import { useElementWidth } from '#web/hooks/use-element-width.js'
 
 const NEIGHBOR_COUNT = 2
 
+function getScrolledIndex (strip) {
+  return Math.round(strip.scrollLeft / strip.getBoundingClientRect().width)
+}
+
 /**
  * A scroll-snapping strip as long as the album, of which only the slides around `index` exist.
  * The browser supplies the swipe, its momentum and pinch zoom.
@@ -12,11 +16,12 @@ export function ViewerSlides ({ photos, index, originalUrl, onIndexChange }) {
   const stripRef = useRef(null)
   const slideWidth = useElementWidth(stripRef)
   const firstIndex = Math.max(0, index - NEIGHBOR_COUNT)
-  const getScrolledIndex = () => Math.round(stripRef.current.scrollLeft / slideWidth)
 
+  // A swipe is already at `index`. A key, a rotation or a change of the list has to scroll there.
   useLayoutEffect(() => {
-    if (slideWidth > 0 && getScrolledIndex() !== index) stripRef.current.scrollLeft = index * slideWidth
-  })
+    const strip = stripRef.current
+    if (slideWidth > 0 && getScrolledIndex(strip) !== index) strip.scrollLeft = index * slideWidth
+  }, [index, slideWidth])
 
   return (
     <div
@@ -25,16 +30,17 @@ export function ViewerSlides ({ photos, index, originalUrl, onIndexChange }) {
       role='group'
       aria-label='Photos'
       tabindex='0'
-      onScroll={() => onIndexChange(getScrolledIndex())}
+      onScroll={event => onIndexChange(getScrolledIndex(event.currentTarget))}
     >
       <div class='viewer-slides-extent' style={{ width: `${photos.length * 100}%` }} />
       {photos.slice(firstIndex, index + NEIGHBOR_COUNT + 1).map((photo, offset) => {
-        const isCurrent = firstIndex + offset === index
+        const slideIndex = firstIndex + offset
+        const isCurrent = slideIndex === index
         return (
           <div
             key={photo.id}
             class='viewer-slide'
-            style={{ left: `${(firstIndex + offset) * 100}%`, backgroundImage: `url("${photo.thumbnail_url}")` }}
+            style={{ left: `${slideIndex * 100}%`, backgroundImage: `url("${photo.thumbnail_url}")` }}
             role='img'
             aria-label={`Photo by ${photo.guest_name}`}
             aria-hidden={!isCurrent}

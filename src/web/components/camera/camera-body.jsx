@@ -4,7 +4,7 @@ import { mdiCameraFlipOutline } from '@mdi/js'
 import { IconButton } from '#web/components/common/button.jsx'
 import { useDarkBrowserBars } from '#web/hooks/use-dark-browser-bars.js'
 import { usePageFocus } from '#web/hooks/use-page-focus.js'
-import { useCameraSnapshot, useServices, useSessionSnapshot } from '#web/hooks/use-services.js'
+import { useCamera, useCameraSnapshot, useSessionSnapshot } from '#web/hooks/use-services.js'
 import { useShutter } from '#web/hooks/use-shutter.js'
 import { CameraNotices } from './camera-notices.jsx'
 import { FinishedRoll } from './finished-roll.jsx'
@@ -16,7 +16,7 @@ import { Viewfinder } from './viewfinder.jsx'
 
 /** The viewfinder and its controls, which fill the screen and never scroll. */
 export function CameraBody ({ onOpenPhotos }) {
-  const { camera } = useServices()
+  const camera = useCamera()
   const { event, shotsLeft, rollTiles } = useSessionSnapshot()
   const { status, isScreenFlashing } = useCameraSnapshot()
   const { isEnabled, exposureCount, errorCode, releaseShutter } = useShutter()

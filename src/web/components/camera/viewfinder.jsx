@@ -3,11 +3,11 @@ import { mdiFlash, mdiFlashOff } from '@mdi/js'
 import { useLayoutEffect, useRef } from 'preact/hooks'
 
 import { IconButton } from '#web/components/common/button.jsx'
-import { useCameraSnapshot, useServices } from '#web/hooks/use-services.js'
+import { useCamera, useCameraSnapshot } from '#web/hooks/use-services.js'
 
 /** The whole live frame, as large as fits. It blinks each time `exposureCount` increases. */
 export function Viewfinder ({ exposureCount }) {
-  const { camera } = useServices()
+  const camera = useCamera()
   const { status, hasFlash, isFlashOn, isLandscape } = useCameraSnapshot()
   const canvasBoxRef = useRef(null)
 

@@ -2,9 +2,9 @@
   --perforations: linear-gradient(90deg, transparent 25%, var(--color-film-foreground) 0 75%, transparent 0);
 
   display: grid;
-  grid-template-columns: repeat(4, 1fr);
+  grid-template-columns: 1fr repeat(3, 2fr) 1fr;
   gap: var(--space-xs);
-  padding: var(--space-lg) var(--space-xs);
+  padding: var(--space-lg) 0;
   background:
     var(--perforations) left top 5px / 14px 6px round no-repeat,
     var(--perforations) left bottom 5px / 14px 6px round no-repeat,

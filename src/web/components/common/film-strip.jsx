@@ -1,8 +1,8 @@
 import './film-strip.css'
 import { Icon } from './icon.jsx'
 
-const FRAME_INDEXES = [0, 1, 2, 3]
-const ICON_FRAME_INDEX = 1
+const FRAME_INDEXES = [0, 1, 2, 3, 4]
+const ICON_FRAME_INDEX = 2
 
 /** A strip of unexposed film, with `icon` in one frame: the picture of a screen without photos. */
 export function FilmStrip ({ icon }) {

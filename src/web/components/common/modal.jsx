@@ -2,7 +2,8 @@ import { useLayoutEffect, useRef } from 'preact/hooks'
 
 /**
  * A modal <dialog> that is open while it is mounted. The browser traps focus in it, and
- * `onClose` reports Escape and Android's back gesture.
+ * `onClose` reports Escape and Android's back gesture. `onClose` must be stable: it also runs on
+ * unmount, which drops the history entry of a dialog whose page the reveal or a removal replaced.
  */
 export function Modal ({ onClose, children, ...attributes }) {
   const dialogRef = useRef(null)
@@ -16,6 +17,8 @@ export function Modal ({ onClose, children, ...attributes }) {
       opener.focus({ preventScroll: true })
     }
   }, [])
+
+  useLayoutEffect(() => onClose, [onClose])
 
   return <dialog ref={dialogRef} onCancel={onClose} {...attributes}>{children}</dialog>
 }

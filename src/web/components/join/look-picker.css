@@ -1,7 +1,8 @@
 /* The samples take the height that the rest of the form leaves, up to a 3:4 frame. */
 .look-picker {
-  display: flex;
+  display: grid;
   flex: 1;
+  grid-template-columns: repeat(3, 1fr);
   gap: var(--space-sm);
   max-height: calc(min(38vw, 200px) + var(--line-height-label) + 6px);
   margin-top: var(--space-xs);
@@ -10,9 +11,17 @@
 .look-picker-option {
   position: relative;
   display: flex;
-  flex: 1;
   flex-direction: column;
   gap: 6px;
+}
+
+.look-picker-description {
+  align-self: center;
+  padding: 0 0 var(--line-height-label) var(--space-xs);
+}
+
+.look-picker-description:nth-child(2) {
+  grid-column: span 2;
 }
 
 .look-picker-sample {

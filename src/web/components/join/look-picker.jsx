@@ -1,5 +1,5 @@
 import './look-picker.css'
-import { LOOKS } from '#shared/looks/catalog.js'
+import { LOOK_IDS, LOOKS } from '#shared/looks/catalog.js'
 import bwSampleUrl from '#shared/looks/samples/sunset-bw.webp'
 import normalSampleUrl from '#shared/looks/samples/sunset-normal.webp'
 import retroSampleUrl from '#shared/looks/samples/sunset-retro.webp'
@@ -27,6 +27,9 @@ export function LookPicker () {
           <span class='label'>{LOOKS[lookId].label}</span>
         </label>
       ))}
+      {allowedLooks.length < LOOK_IDS.length && (
+        <p class='hint look-picker-description'>{LOOKS[look].description}</p>
+      )}
     </div>
   )
 }

@@ -7,6 +7,7 @@
 .legal-links a {
   display: flex;
   align-items: center;
+  justify-content: center;
   min-width: var(--size-touch-target);
   min-height: var(--size-touch-target);
   text-underline-offset: 3px;
