@@ -6,7 +6,7 @@
     <title>Unspool app preview</title>
     <link rel="icon" href="data:,">
     <style>
-      html, body, #root { height: 100%; margin: 0; }
+      html, body, #root { height: 100%; margin: 0; overscroll-behavior: none; }
       body { overflow: hidden; -webkit-font-smoothing: antialiased; }
       #root { display: flex; }
     </style>

@@ -2,6 +2,7 @@ import EventSource from 'react-native-sse'
 
 // The server pings every 20 s, so this long a silence means that the connection is dead.
 const SILENCE_TIMEOUT_MS = 45000
+const CONNECT_TIMEOUT_MS = 10000
 const MIN_RETRY_DELAY_MS = 1000
 const MAX_RETRY_DELAY_MS = 15000
 
@@ -33,7 +34,7 @@ export function openEventStream ({ url, headers, listeners, onOpen, onError }) {
 
   function connect () {
     disconnect()
-    restartTimer(handleFailure, SILENCE_TIMEOUT_MS)
+    restartTimer(handleFailure, CONNECT_TIMEOUT_MS)
 
     // A captive portal also answers 200, so only the first ping counts as a connection.
     let isAwaitingPing = true

@@ -62,7 +62,7 @@ export function AccountPage () {
         title='Sign out?'
         message='Your events keep running. Their photos are cleared from this app until you sign in again.'
         confirmLabel='Sign me out'
-        onConfirm={signOut.mutate}
+        onConfirm={() => signOut.mutate()}
         onClose={closeSheet}
       />
       <ConfirmSheet
@@ -73,7 +73,7 @@ export function AccountPage () {
         isDestructive
         isBusy={deleteAccount.isPending}
         error={deleteAccount.error}
-        onConfirm={deleteAccount.mutate}
+        onConfirm={() => deleteAccount.mutate()}
         onClose={closeSheet}
       />
     </Page>

@@ -106,13 +106,13 @@ function Questions ({ onCreated }) {
 }
 
 function Step ({ wizard, price }) {
-  const { rules, tier, stepIndex } = wizard
+  const { rules, tier, errors, stepIndex, changeRules, setTier, editStep } = wizard
 
   if (stepIndex === REVIEW_STEP_INDEX) {
     return (
       <>
         <Text variant='headline'>Ready to load?</Text>
-        <ReviewStep rules={rules} tier={tier} price={price} onSelectStep={wizard.editStep} />
+        <ReviewStep rules={rules} tier={tier} price={price} onSelectStep={editStep} />
       </>
     )
   }
@@ -121,7 +121,7 @@ function Step ({ wizard, price }) {
     return (
       <>
         <Text variant='headline'>How many guests?</Text>
-        <TierField shotsPerGuest={rules.shots_per_guest} value={tier} onChange={wizard.setTier} />
+        <TierField shotsPerGuest={rules.shots_per_guest} value={tier} onChange={setTier} />
       </>
     )
   }
@@ -130,7 +130,7 @@ function Step ({ wizard, price }) {
   return (
     <>
       <Text variant='headline'>{question}</Text>
-      <Fields rules={rules} errors={wizard.errors} onChange={wizard.changeRules} />
+      <Fields rules={rules} errors={errors} onChange={changeRules} />
     </>
   )
 }

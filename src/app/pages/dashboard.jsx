@@ -15,7 +15,12 @@ function OpenAlbumButton ({ event }) {
   return <Button label='Open the album' onPress={() => navigate(buildAlbumPath({ eventId: event.id }))} />
 }
 
-const MAIN_ACTIONS = { draft: GoLiveButton, live: EndNowButton, ended: RevealNowButton, revealed: OpenAlbumButton }
+const MAIN_ACTIONS = {
+  draft: GoLiveButton,
+  live: EndNowButton,
+  ended: RevealNowButton,
+  revealed: OpenAlbumButton
+}
 
 function Dashboard ({ event, onRefresh }) {
   const MainAction = MAIN_ACTIONS[event.state]
@@ -39,7 +44,7 @@ function Dashboard ({ event, onRefresh }) {
 export function DashboardPage () {
   return (
     <EventLoader title='Event' skeleton={<DashboardSkeleton />}>
-      {query => <Dashboard event={query.data} onRefresh={query.refetch} />}
+      {query => <Dashboard event={query.data} onRefresh={() => query.refetch()} />}
     </EventLoader>
   )
 }

@@ -31,7 +31,7 @@ function ListPlaceholder ({ query }) {
       </EmptyState>
     )
   }
-  if (query.isError) return <ErrorState error={query.error} onRetry={query.refetch} />
+  if (query.isError) return <ErrorState error={query.error} onRetry={() => query.refetch()} />
   return <EventListSkeleton />
 }
 

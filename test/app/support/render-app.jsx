@@ -1,6 +1,7 @@
 import { renderAsync, screen, userEvent } from '@testing-library/react-native'
 import { Image } from 'expo-image'
 
+import { createPersistOptions } from '#app/api/query-client.js'
 import { writeSession } from '#app/api/session-storage.js'
 import { App } from '#app/app.jsx'
 import { createFakeServices } from '#dev/fakes/services.js'
@@ -13,8 +14,15 @@ import { getServerUrl } from './server.js'
  * AsyncStorage outlives a launch, so `restart()` is a cold start on the same phone.
  */
 export async function renderApp ({ host, path, services: overrides } = {}) {
-  if (host) await writeSession({ token: host.token, host: { id: host.id, email: host.email } })
-  const services = { ...createFakeServices({ serverUrl: getServerUrl() }), ...createCameraFakes(), ...overrides }
+  if (host) {
+    await createPersistOptions().persister.removeClient()
+    await writeSession({ token: host.token, host: { id: host.id, email: host.email } })
+  }
+  const services = {
+    ...createFakeServices({ serverUrl: getServerUrl() }),
+    ...createCameraFakes(),
+    ...overrides
+  }
 
   await renderAsync(<App services={services} initialPath={path} />)
   await screen.findByTestId('active-screen')

@@ -46,7 +46,7 @@ export function IconButton ({ icon, label, color, style, ...props }) {
 }
 
 /** An icon above a label, for a row of equal actions. */
-export function TileButton ({ icon, label, isBusy, disabled, style, ...props }) {
+export function TileButton ({ icon, label, isBusy, isSizedByLabel, disabled, style, ...props }) {
   const styles = useStyles()
   const colors = useColors()
 
@@ -55,11 +55,11 @@ export function TileButton ({ icon, label, isBusy, disabled, style, ...props }) 
       aria-label={label}
       aria-busy={isBusy}
       disabled={disabled || isBusy}
-      style={[styles.tile, style]}
+      style={[styles.tile, isSizedByLabel ? styles.labelWidth : styles.equalWidth, style]}
       {...props}
     >
       {isBusy ? <ActivityIndicator aria-hidden size='small' color={colors.text} /> : <Icon name={icon} />}
-      <Text variant='label' color='text' align='center' maxFontSizeMultiplier={1.15}>{label}</Text>
+      <Text variant='label' color='text' align='center' style={styles.tileLabel}>{label}</Text>
     </Touchable>
   )
 }
@@ -86,8 +86,10 @@ const useStyles = createThemedStyles(colors => ({
     alignItems: 'center',
     justifyContent: 'center'
   },
+  tileLabel: { minWidth: 56 },
+  equalWidth: { flex: 1 },
+  labelWidth: { flexGrow: 1 },
   tile: {
-    flex: 1,
     minHeight: 60,
     alignItems: 'center',
     justifyContent: 'center',

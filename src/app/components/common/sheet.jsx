@@ -5,7 +5,7 @@ import { useKeyboardState } from 'react-native-keyboard-controller'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
 import { useBackHandler } from '#app/hooks/use-back-handler.js'
-import { useIsScreenActive } from '#app/hooks/use-screen.js'
+import { useIsScreenActive, useScreenOverlay } from '#app/hooks/use-screen.js'
 import { colors, durationsMs, spacing } from '#shared/tokens.js'
 
 import { Text } from './text.jsx'
@@ -35,15 +35,18 @@ export function Sheet ({ isOpen, ...props }) {
 
 function PresentedSheet ({ isOpen, title, isDismissible = true, onClose, onHidden, children }) {
   const modalRef = useRef(null)
+  const isOpenRef = useRef(isOpen)
   const insets = useSafeAreaInsets()
   const keyboardHeight = useKeyboardState(state => (state.isVisible ? state.height : 0))
 
   useEffect(() => {
+    isOpenRef.current = isOpen
     Keyboard.dismiss()
     if (isOpen) modalRef.current.present()
     else modalRef.current.dismiss()
   }, [isOpen])
 
+  useScreenOverlay(isOpen)
   useBackHandler(() => isDismissible && onClose(), { enabled: isOpen })
 
   const renderBackdrop = useCallback(props => (
@@ -58,11 +61,11 @@ function PresentedSheet ({ isOpen, title, isDismissible = true, onClose, onHidde
     />
   ), [isDismissible])
 
+  // The library may call an earlier render's handler, also after an unmount, hence the refs.
   function handleDismiss () {
-    // The library also calls this after an unmount, when a newer presentation may be open.
     if (!modalRef.current) return
     onHidden()
-    if (isOpen) onClose()
+    if (isOpenRef.current) onClose()
   }
 
   return (

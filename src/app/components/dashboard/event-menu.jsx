@@ -60,7 +60,7 @@ export function EventMenu ({ event }) {
         isDestructive
         isBusy={deleteEvent.isPending}
         error={deleteEvent.error}
-        onConfirm={deleteEvent.mutate}
+        onConfirm={() => deleteEvent.mutate()}
         onClose={closeSheet}
       />
     </>

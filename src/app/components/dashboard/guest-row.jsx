@@ -25,13 +25,19 @@ export const GuestRow = memo(function GuestRow ({ guest, shotsPerGuest, isLast, 
         style={[styles.row, !isLast && styles.divider]}
       >
         <View style={styles.avatar}>
-          <Text variant='displayLabel' allowFontScaling={false}>{getInitial(guest.display_name)}</Text>
+          <Text variant='numeralSmall' allowFontScaling={false}>{getInitial(guest.display_name)}</Text>
         </View>
         <View style={styles.details}>
           <Text numberOfLines={1}>{guest.display_name}</Text>
           <Text variant='secondary'>{usage}</Text>
         </View>
-        <SegmentGauge value={shotsLeft} total={shotsPerGuest} height={14} fillRatio={0.6} style={styles.gauge} />
+        <SegmentGauge
+          value={shotsLeft}
+          total={shotsPerGuest}
+          height={14}
+          fillRatio={0.6}
+          style={styles.gauge}
+        />
       </Touchable>
     </View>
   )

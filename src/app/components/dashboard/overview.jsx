@@ -2,7 +2,6 @@ import { useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { useNavigate } from 'react-router-native'
 
-import { MAX_TIER } from '#app/api/payments.js'
 import { TileButton } from '#app/components/common/button.jsx'
 import { FilmStrip } from '#app/components/common/film-strip.jsx'
 import { Skeleton, SkeletonGroup } from '#app/components/common/skeleton.jsx'
@@ -17,17 +16,21 @@ import { spacing } from '#shared/tokens.js'
 import { CapacityNotice } from './capacity-notice.jsx'
 import { StatusPanel } from './status-panel.jsx'
 
+// Sized by its label, so that the row wraps at large text sizes.
+function ActionTile (props) {
+  return <TileButton isSizedByLabel {...props} />
+}
+
 function ActionTiles ({ event }) {
   const navigate = useNavigate()
   const [isShowingRules, setIsShowingRules] = useState(false)
   const { id: eventId, join_code: joinCode, default_look: look, state } = event
-  const canUpgrade = (state === 'draft' || state === 'live') && event.tier < MAX_TIER
 
   return (
     <View style={styles.tiles}>
-      <TileButton icon='qrcode' label='Share' onPress={() => navigate(buildSharePath({ eventId }))} />
+      <ActionTile icon='qrcode' label='Share' onPress={() => navigate(buildSharePath({ eventId }))} />
       {state === 'draft' && (
-        <TileButton
+        <ActionTile
           icon='camera-outline'
           label='Test'
           aria-label='Test camera'
@@ -35,16 +38,18 @@ function ActionTiles ({ event }) {
         />
       )}
       {state === 'live' && (
-        <TileButton icon='camera-outline' label='Shoot' onPress={() => navigate(buildGuestPath({ joinCode }))} />
-      )}
-      <TileButton icon='tune-variant' label='Rules' onPress={() => setIsShowingRules(true)} />
-      {canUpgrade && (
-        <TileButton
-          icon='account-plus-outline'
-          label='Upgrade'
-          onPress={() => navigate(buildUpgradePath({ eventId }))}
+        <ActionTile
+          icon='camera-outline'
+          label='Shoot'
+          onPress={() => navigate(buildGuestPath({ joinCode }))}
         />
       )}
+      <ActionTile icon='tune-variant' label='Rules' onPress={() => setIsShowingRules(true)} />
+      <ActionTile
+        icon='account-plus-outline'
+        label='Upgrade'
+        onPress={() => navigate(buildUpgradePath({ eventId }))}
+      />
       <RulesSheets event={event} isOpen={isShowingRules} onClose={() => setIsShowingRules(false)} />
     </View>
   )
@@ -100,7 +105,7 @@ export function DashboardSkeleton () {
 
 const styles = StyleSheet.create({
   overview: { gap: spacing.md, paddingBottom: spacing.md },
-  tiles: { flexDirection: 'row', gap: spacing.sm },
+  tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   tileSkeleton: { flex: 1 },
   album: { gap: spacing.xs },
   albumHeading: { flexDirection: 'row', gap: spacing.sm },

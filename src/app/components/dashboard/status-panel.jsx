@@ -1,14 +1,13 @@
-import { View } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 
 import { Countdown } from '#app/components/common/countdown.jsx'
 import { DisplayPanel } from '#app/components/common/display-panel.jsx'
 import { Icon } from '#app/components/common/icon.jsx'
 import { Text } from '#app/components/common/text.jsx'
 import { getNextTransitionTime, STATE_LABELS } from '#app/components/events/event-state.js'
-import { createThemedStyles } from '#app/styles/theme.jsx'
 import { formatNumber } from '#shared/count-format.js'
 import { formatDateTime } from '#shared/time-format.js'
-import { sizes, spacing } from '#shared/tokens.js'
+import { colors, sizes, spacing } from '#shared/tokens.js'
 
 const CAPTIONS = { draft: 'starts in', live: 'ends in', ended: 'reveals in' }
 const ICONS = { draft: 'circle-outline', live: 'circle', ended: 'lock-outline', revealed: 'check' }
@@ -21,14 +20,13 @@ function formatRevealRule (event) {
 function Figure ({ label, value }) {
   return (
     <View accessible role='status' aria-label={`${label}: ${value}`}>
-      <Text variant='numeralSmall' maxFontSizeMultiplier={1.1}>{value}</Text>
+      <Text variant='numeralSmall'>{value}</Text>
       <Text variant='displayLabel' color='textSecondary'>{label}</Text>
     </View>
   )
 }
 
 export function StatusPanel ({ event, onCountdownZero }) {
-  const styles = useStyles()
   const targetAt = getNextTransitionTime(event)
 
   return (
@@ -53,7 +51,7 @@ export function StatusPanel ({ event, onCountdownZero }) {
   )
 }
 
-const useStyles = createThemedStyles(colors => ({
+const styles = StyleSheet.create({
   state: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   stateLabel: { flex: 1 },
   ready: { paddingVertical: spacing.md },
@@ -64,6 +62,6 @@ const useStyles = createThemedStyles(colors => ({
     gap: spacing.sm,
     paddingTop: spacing.md,
     borderTopWidth: sizes.border,
-    borderColor: colors.divider
+    borderColor: colors.dark.divider
   }
-}))
+})

@@ -24,7 +24,7 @@ export function EventLoader ({ title, skeleton, children }) {
           <Button label='Go back' onPress={goBack} />
         </EmptyState>
       )}
-      {query.isError && !isDeleted && <ErrorState error={query.error} onRetry={query.refetch} />}
+      {query.isError && !isDeleted && <ErrorState error={query.error} onRetry={() => query.refetch()} />}
       {query.isPending && skeleton}
     </Page>
   )

@@ -1,17 +1,18 @@
 // Renders the history as a stack. Covered screens stay mounted, so that going back finds a list at
 // its position and a form with its answers.
-import { useEffect, useLayoutEffect, useMemo, useState } from 'react'
-import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native'
+import { useCallback, useEffect, useLayoutEffect, useMemo, useState } from 'react'
+import { Keyboard, Platform, StyleSheet, useWindowDimensions, View } from 'react-native'
 import Animated, {
   Easing, ReduceMotion, useAnimatedStyle, useReducedMotion, useSharedValue, withTiming
 } from 'react-native-reanimated'
 import { useLocation, useNavigationType } from 'react-router-native'
 
-import { useBackHandler } from '#app/hooks/use-back-handler.js'
+import { useAndroidBackButton } from '#app/hooks/use-back-handler.js'
 import { ScreenContext, useGoBack } from '#app/hooks/use-screen.js'
 import { ROUTES } from '#app/routes.js'
 import { colors, durationsMs } from '#shared/tokens.js'
 
+import { BackSwipeEdge } from './back-swipe-edge.jsx'
 import { applyNavigation, createHistory, listScreens } from './screen-history.js'
 
 // Android's back button leaves the app from these.
@@ -61,11 +62,29 @@ export function ScreenStack ({ Routes }) {
   )
 }
 
+/** Returns a count, and a function that increments it and returns the matching decrement. */
+function useReferenceCount () {
+  const [count, setCount] = useState(0)
+  const acquire = useCallback(() => {
+    setCount(latest => latest + 1)
+    return () => setCount(latest => latest - 1)
+  }, [])
+  return [count, acquire]
+}
+
 function Screen ({ pathname, isPushed, isPopped, isActive, canGoBack, children }) {
   const { width } = useWindowDimensions()
   const isMotionReduced = useReducedMotion()
   const progress = useSharedValue(isPushed ? 0 : 1)
-  const context = useMemo(() => ({ isActive, canGoBack }), [isActive, canGoBack])
+  const [swipeBlockCount, blockSwipe] = useReferenceCount()
+  const [overlayCount, addOverlay] = useReferenceCount()
+  const context = useMemo(
+    () => ({ isActive, canGoBack, blockSwipe, addOverlay }),
+    [isActive, canGoBack, blockSwipe, addOverlay]
+  )
+
+  // On Android the edge belongs to the system, which turns a swipe into a back button press.
+  const canSwipeBack = isActive && canGoBack && swipeBlockCount === 0 && Platform.OS !== 'android'
 
   useEffect(() => {
     progress.value = withTiming(isPopped ? 0 : 1, TIMING)
@@ -82,12 +101,15 @@ function Screen ({ pathname, isPushed, isPopped, isActive, canGoBack, children }
   return (
     <Animated.View
       testID={isActive ? 'active-screen' : undefined}
-      aria-hidden={!isActive}
+      aria-hidden={!isActive || undefined}
+      accessibilityElementsHidden={overlayCount > 0}
+      importantForAccessibility={overlayCount > 0 ? 'no-hide-descendants' : 'auto'}
       style={[styles.screen, !isActive && styles.covered, animatedStyle]}
     >
       <ScreenContext value={context}>
         <BackButtonHandler enabled={canGoBack || !HOME_PATHS.includes(pathname)} />
         {children}
+        {canSwipeBack && <BackSwipeEdge progress={progress} />}
       </ScreenContext>
     </Animated.View>
   )
@@ -95,7 +117,7 @@ function Screen ({ pathname, isPushed, isPopped, isActive, canGoBack, children }
 
 // As the screen's first child it subscribes first, so that any handler of the page precedes it.
 function BackButtonHandler ({ enabled }) {
-  useBackHandler(useGoBack(), { enabled })
+  useAndroidBackButton(useGoBack(), { enabled })
   return null
 }
 

@@ -11,8 +11,12 @@ import { createThemedStyles } from '#app/styles/theme.jsx'
 import { formatDate, formatTime } from '#shared/time-format.js'
 import { sizes, spacing } from '#shared/tokens.js'
 
+function formatDateWithYear (time) {
+  return dayjs().isSame(time, 'year') ? formatDate(time) : `${formatDate(time)} ${dayjs(time).year()}`
+}
+
 const PARTS = {
-  date: { icon: 'calendar-blank-outline', format: time => `${formatDate(time)} ${dayjs(time).year()}` },
+  date: { icon: 'calendar-blank-outline', format: formatDateWithYear },
   time: { icon: 'clock-outline', format: formatTime }
 }
 
@@ -66,8 +70,8 @@ const useStyles = createThemedStyles(colors => ({
     maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.xs,
-    padding: 10,
+    gap: spacing.sm,
+    padding: spacing.md,
     borderWidth: sizes.border,
     borderColor: colors.text,
     backgroundColor: colors.backgroundElevated

@@ -6,7 +6,7 @@ import { formatCount } from '#shared/count-format.js'
 import { LOOK_IDS, LOOKS, sortLooks } from '#shared/looks/catalog.js'
 import { getErrorMessage } from '#shared/messages.js'
 import { MAX_EVENT_NAME_LENGTH, validateName } from '#shared/names.js'
-import { formatDateTime } from '#shared/time-format.js'
+import { formatDateTime, formatTime } from '#shared/time-format.js'
 
 export const MAX_DELAY_HOURS = 48
 export const DEFAULT_DELAY_HOURS = 10
@@ -79,11 +79,12 @@ export function getRevealTime (rules) {
 }
 
 export function describeSchedule (rules) {
-  return `${formatDateTime(rules.starts_at)} to ${formatDateTime(rules.ends_at)}`
+  const formatEnd = dayjs(rules.ends_at).isSame(rules.starts_at, 'day') ? formatTime : formatDateTime
+  return `${formatDateTime(rules.starts_at)} to ${formatEnd(rules.ends_at)}`
 }
 
 export function describeReveal (rules) {
-  const audience = rules.visibility === 'guests' ? 'for guests and you' : 'only for you'
+  const audience = rules.visibility === 'guests' ? 'for everyone' : 'only for you'
   const time = rules.reveal_mode === 'instant' ? 'Instantly' : formatDateTime(getRevealTime(rules))
   return `${time}, ${audience}`
 }

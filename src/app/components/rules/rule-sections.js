@@ -17,7 +17,7 @@ export const RULE_SECTIONS = [
   {
     title: 'Shots',
     question: 'How many shots does each guest get?',
-    icon: 'film',
+    icon: 'camera-iris',
     validatedFields: [],
     describe: describeShots,
     Fields: ShotsFields

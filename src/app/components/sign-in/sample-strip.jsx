@@ -1,11 +1,11 @@
 import { Image } from 'expo-image'
 import { StyleSheet, useWindowDimensions, View } from 'react-native'
 
-import dogs from '#app/assets/sign-in-dogs.jpg'
 import mountains from '#app/assets/sign-in-mountains.jpg'
-import sunset from '#app/assets/sign-in-sunset.jpg'
 import wine from '#app/assets/sign-in-wine.jpg'
 import { FilmStrip } from '#app/components/common/film-strip.jsx'
+import dogs from '#shared/looks/samples/dogs-retro.webp'
+import sunset from '#shared/looks/samples/sunset-retro.webp'
 import { spacing } from '#shared/tokens.js'
 
 const SAMPLES = [sunset, dogs, mountains, wine]

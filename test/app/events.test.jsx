@@ -1,0 +1,121 @@
+import { describe, expect, test } from '@jest/globals'
+import { act, screen, waitFor } from '@testing-library/react-native'
+import { RefreshControl } from 'react-native'
+
+import { pressButton } from './support/host-screens.js'
+import { network } from './support/network.js'
+import { phone } from './support/phone.js'
+import { getImageSources, renderApp } from './support/render-app.jsx'
+import { setUpServer } from './support/server.js'
+import { waitForPersistedText } from './support/storage.js'
+
+const server = setUpServer()
+
+async function openEvents (event) {
+  const app = await renderApp({ host: event.host })
+  await screen.findByText(event.name)
+  return app
+}
+
+test('shows an event’s name, state, guest count and tier', async () => {
+  const event = await server.createEvent({ tier: 25 })
+  await server.joinGuest(event)
+
+  await openEvents(event)
+
+  const row = screen.getByRole('button', { name: /Maya & Theo/ })
+  expect(row).toHaveTextContent(/Live.*Ends in 4 h.*1 of 25 guests/)
+})
+
+test('requests the blurred cover photos with the session header', async () => {
+  const event = await server.createEvent()
+  const photo = await server.addPhoto(await server.joinGuest(event))
+
+  await openEvents(event)
+
+  expect(getImageSources()).toEqual([
+    { uri: `${server.url}/photos/${photo.id}/blurred`, headers: { Authorization: `Bearer ${event.host.token}` } }
+  ])
+})
+
+test('shows a skeleton while loading', async () => {
+  network.intercept(/GET \/events/, 'hang')
+
+  await renderApp({ host: await server.createHost() })
+
+  expect(await screen.findByRole('progressbar', { name: 'Loading' })).toBeOnTheScreen()
+})
+
+test('loads on retry after an error', async () => {
+  const event = await server.createEvent()
+  const restoreNetwork = network.intercept(/GET \/events/, 'fail')
+  const { user } = await renderApp({ host: event.host })
+  await screen.findByText('That didn’t load')
+
+  restoreNetwork()
+  await pressButton(user, 'Try again')
+
+  expect(await screen.findByText(event.name)).toBeOnTheScreen()
+})
+
+describe('without the stream, refetches', () => {
+  async function renameUnnoticed () {
+    network.intercept(/me\/stream/, 'hang')
+    const event = await server.createEvent()
+    await openEvents(event)
+    await server.updateEvent(event, { name: 'Renamed' })
+  }
+
+  test('on a pull', async () => {
+    await renameUnnoticed()
+
+    await act(() => screen.UNSAFE_getByType(RefreshControl).props.onRefresh())
+
+    expect(await screen.findByText('Renamed')).toBeOnTheScreen()
+  })
+
+  test('on a return to the foreground', async () => {
+    await renameUnnoticed()
+
+    await phone.setAppState('background')
+    await phone.setAppState('active')
+
+    expect(await screen.findByText('Renamed')).toBeOnTheScreen()
+  })
+
+  test('on coming back online', async () => {
+    await renameUnnoticed()
+
+    await phone.setOnline(false)
+    await phone.setOnline(true)
+
+    expect(await screen.findByText('Renamed')).toBeOnTheScreen()
+  })
+})
+
+describe('while the server is unreachable', () => {
+  test('shows the cached events under the banner after a cold start', async () => {
+    const event = await server.createEvent()
+    const { restart } = await openEvents(event)
+    await waitForPersistedText(event.name)
+
+    network.setReachable(false)
+    await restart()
+
+    expect(await screen.findByText(/^Reconnecting…/)).toBeOnTheScreen()
+    expect(await screen.findByText(event.name)).toBeOnTheScreen()
+  })
+
+  test('catches up and hides the banner once the stream reconnects', async () => {
+    const event = await server.createEvent()
+    await openEvents(event)
+    network.setReachable(false)
+    await screen.findByText(/^Reconnecting…/)
+    await server.updateEvent(event, { name: 'Renamed' })
+
+    network.setReachable(true)
+
+    expect(await screen.findByText('Renamed')).toBeOnTheScreen()
+    await waitFor(() => expect(screen.queryByText(/^Reconnecting…/)).toBeNull())
+  })
+})

@@ -1,0 +1,178 @@
+import {
+  continueSteps, enterCode, openDashboard, openRuleSection, pressButton, requestCode, selectOption,
+  startWizard, waitForText
+} from '#test/e2e/support/app-driver.js'
+
+import { withLargeText } from './support/large-text.js'
+
+const LONG_NAME = 'Maximiliana & Bartholomew’s Midsummer Wedding in the Hills 🥂'
+const DELAYED = { name: 'Picos weekend', shots_per_guest: 24, reveal_mode: 'delayed', reveal_delay_hours: 10 }
+const ROLLS = {
+  Zoë: ['cat', 'coffee', 'fig', 'sunset', 'dogs'],
+  Arjun: ['mountains'],
+  'Uncle Rob': ['wine', 'dandelions']
+}
+
+async function createBusyEvent (server, rules) {
+  const event = await server.createEvent({ ...DELAYED, tier: 25, ...rules })
+  for (const [displayName, images] of Object.entries(ROLLS)) {
+    const guest = await server.joinGuest(event, { displayName })
+    for (const image of images) await server.addPhoto(guest, { image })
+  }
+  return event
+}
+
+async function createLargeEvent (server) {
+  const event = await server.createEvent({ ...DELAYED, name: LONG_NAME, shots_per_guest: 32, tier: 300 })
+  await server.insertPhotos(event, { guestCount: 298, shotsPerGuest: 5 })
+  await server.joinGuest(event, { displayName: '👩🏾‍🌾 Gran from the other side' })
+  return event
+}
+
+function withSteps (arrange, act) {
+  return async environment => {
+    const app = await arrange(environment)
+    await act(app, environment)
+    return app
+  }
+}
+
+async function openSignIn ({ openApp }) {
+  const app = await openApp({})
+  await waitForText(app, 'No peeking')
+  return app
+}
+
+const openCodeStep = withSteps(openSignIn, async app => {
+  await requestCode(app, 'maya@example.com')
+  await waitForText(app, 'Check your email')
+})
+
+async function openEmptyEvents ({ server, openApp }) {
+  const app = await openApp({ token: (await server.createHost({ email: 'maya@example.com' })).token })
+  await waitForText(app, 'No events yet')
+  return app
+}
+
+async function openEvents ({ server, openApp }) {
+  const host = await server.createHost()
+  await server.revealEvent(await createBusyEvent(server, { host, name: 'Studio spring lunch', tier: 5 }))
+  await server.createEvent({ host, name: LONG_NAME, state: 'draft' })
+  await createBusyEvent(server, { host })
+  const app = await openApp({ token: host.token })
+  await waitForText(app, 'Picos weekend')
+  return app
+}
+
+/** Reloads without the query cache, with the requests that match `pattern` sent to `handler`. */
+async function reloadWithRoute (app, { pattern, handler }) {
+  await app.addInitScript(() => window.localStorage.removeItem('query-cache'))
+  await app.route(url => pattern.test(url.pathname), handler)
+  await app.reload()
+}
+
+const openStep = stepNumber => withSteps(openEmptyEvents, async app => {
+  await startWizard(app, 'Picos weekend')
+  await continueSteps(app, stepNumber - 1)
+})
+
+const openEvent = createEvent => async ({ server, openApp }) => {
+  const app = await openDashboard({ openApp, event: await createEvent(server) })
+  await waitForText(app, /taken|No guests/)
+  return app
+}
+
+const openLive = openEvent(createBusyEvent)
+const openLarge = openEvent(createLargeEvent)
+const openDraft = openEvent(server => server.createEvent({ name: 'Sam turns thirty', state: 'draft' }))
+const openEnded = openEvent(async server => server.endEvent(await createBusyEvent(server)))
+const openRevealed = openEvent(async server => server.revealEvent(await createBusyEvent(server)))
+const openAccount = withSteps(openEmptyEvents, app => app.getByRole('tab', { name: 'Account' }).click())
+
+const press = (...names) => async app => {
+  for (const name of names) await pressButton(app, name)
+}
+
+export const scenarios = {
+  'sign-in': openSignIn,
+  'sign-in-unreachable': withSteps(openSignIn, async app => {
+    await app.context().setOffline(true)
+    await requestCode(app, 'maya@example.com')
+    await waitForText(app, 'We can’t reach Unspool')
+  }),
+  'sign-in-code': withSteps(openCodeStep, app => enterCode(app, '482')),
+  'sign-in-wrong-code': withSteps(openCodeStep, async app => {
+    await enterCode(app, '000000')
+    await waitForText(app, 'That code isn’t right')
+  }),
+
+  events: openEvents,
+  'events-empty': openEmptyEvents,
+  'events-loading': withSteps(openEmptyEvents, async app => {
+    await reloadWithRoute(app, { pattern: /^\/events$/, handler: () => {} })
+    await app.getByRole('progressbar').waitFor()
+  }),
+  'events-error': withSteps(openEmptyEvents, async app => {
+    await reloadWithRoute(app, { pattern: /^\/events$/, handler: route => route.abort() })
+    await waitForText(app, 'That didn’t load')
+  }),
+  'events-offline': withSteps(openEvents, async app => {
+    await app.route('**/me/stream', route => route.abort())
+    await app.waitForFunction(() => window.localStorage.getItem('query-cache')?.includes('Picos'))
+    await app.reload()
+    await waitForText(app, 'Reconnecting')
+  }),
+
+  'wizard-1-details': openStep(1),
+  'wizard-1-invalid': withSteps(openEmptyEvents, press('Create', 'Continue')),
+  'wizard-2-shots': openStep(2),
+  'wizard-3-reveal': openStep(3),
+  'wizard-3-delayed': withSteps(openStep(3), app => selectOption(app, 'Some hours after')),
+  'wizard-4-looks': openStep(4),
+  'wizard-5-size': withSteps(openStep(5), app => selectOption(app, 'Up to 25 guests')),
+  'wizard-6-review': openStep(6),
+  'wizard-discard': withSteps(openStep(2), press('Close')),
+
+  'dashboard-draft': openDraft,
+  'dashboard-live': openLive,
+  'dashboard-developing': openEnded,
+  'dashboard-revealed': openRevealed,
+  'dashboard-nearly-full': openLarge,
+  'dashboard-search': withSteps(openLarge, app => app.getByLabel('Search guests').fill('r')),
+  'dashboard-loading': withSteps(openDraft, async app => {
+    await reloadWithRoute(app, { pattern: /^\/events/, handler: () => {} })
+    await app.getByRole('progressbar').waitFor()
+  }),
+  'dashboard-go-live': withSteps(openDraft, press('Go live')),
+  'dashboard-end-now': withSteps(openLive, press('End now')),
+  'dashboard-reveal-now': withSteps(openEnded, press('Reveal now')),
+  'dashboard-menu': withSteps(openLive, press('More')),
+  'dashboard-delete': withSteps(openLive, press('More', 'Delete event')),
+
+  rules: withSteps(openLive, press('Rules')),
+  'rules-details': withSteps(openLive, app => openRuleSection(app, 'Name and time')),
+  'rules-shots': withSteps(openLive, app => openRuleSection(app, 'Shots')),
+  'rules-reveal': withSteps(openLive, app => openRuleSection(app, 'Reveal')),
+  'rules-looks': withSteps(openLive, app => openRuleSection(app, 'Looks')),
+  'rules-saved': withSteps(openLive, async app => {
+    await openRuleSection(app, 'Shots')
+    await selectOption(app, '32 shots')
+    await pressButton(app, 'Save')
+    await app.getByText('Rules saved').waitFor()
+  }),
+
+  share: withSteps(openLive, press('Share')),
+  'share-long-name': withSteps(
+    openEvent(server => server.createEvent({ name: LONG_NAME, state: 'draft' })),
+    press('Share')
+  ),
+  'share-after-end': withSteps(openRevealed, press('Share')),
+
+  account: openAccount,
+  'account-delete': withSteps(openAccount, press('Delete account')),
+
+  'large-text-sign-in': withLargeText(openSignIn),
+  'large-text-events': withLargeText(openEvents),
+  'large-text-wizard': withLargeText(openStep(1)),
+  'large-text-dashboard': withLargeText(openLive)
+}
