@@ -1,7 +1,7 @@
 import neostandard from 'neostandard'
 
 // Patterns use .gitignore syntax, in which a leading `#` must be escaped.
-const DEV_AND_TEST = ['\\#dev/*', '\\#test/*', '**/dev/**', '**/test/**']
+const DEV_AND_TEST = ['\\#bench/*', '\\#dev/*', '\\#test/*', '**/bench/**', '**/dev/**', '**/test/**']
 
 export default [
   { ignores: ['.data/'] },

@@ -14,7 +14,7 @@ const THUMBNAIL_QUALITY = 78
 const BLURRED_SIZE = 32
 const BLUR_SIGMA = 1.5
 // sharp runs in libuv's pool of four threads. One stays free for file access and compression.
-const DECODE_CONCURRENCY = Math.min(3, os.availableParallelism())
+export const DECODE_CONCURRENCY = Math.min(3, os.availableParallelism())
 
 // No image is decoded twice, and uploads run in parallel with each other instead.
 sharp.cache(false)

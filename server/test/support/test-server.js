@@ -29,9 +29,9 @@ import { waitUntil } from '#test/support/wait-until.js'
 
 const DATABASE_SERVER_URL = process.env.DATABASE_URL ?? 'postgres://postgres@127.0.0.1:5432/postgres'
 
-/** The address of a database that does not exist yet, on the server at DATABASE_URL. */
-export function createTestDatabaseUrl () {
-  return replaceDatabaseName(DATABASE_SERVER_URL, `unspool_test_${randomBytes(8).toString('hex')}`)
+/** The address of a database that does not exist yet, by default on the server at DATABASE_URL. */
+export function createTestDatabaseUrl (databaseServerUrl = DATABASE_SERVER_URL) {
+  return replaceDatabaseName(databaseServerUrl, `unspool_test_${randomBytes(8).toString('hex')}`)
 }
 
 async function startMailbox () {
@@ -46,8 +46,9 @@ async function startMailbox () {
   }
 }
 
-export async function startTestServer ({ settings: extraSettings, runsWorker = true } = {}) {
-  const databaseUrl = createTestDatabaseUrl()
+export async function startTestServer (options = {}) {
+  const { settings: extraSettings, runsWorker = true, databaseServerUrl } = options
+  const databaseUrl = createTestDatabaseUrl(databaseServerUrl)
   await createEmptyDatabase(databaseUrl)
   await migrateDatabase({ databaseUrl })
   const storageDirectory = await fs.mkdtemp(path.join(os.tmpdir(), 'unspool-test-'))
