@@ -103,12 +103,15 @@ test('replaces a lost WebGL context', async t => {
 
 test('spends no shot when the WebGL context is lost during the capture', async t => {
   const { page } = await openScriptedCamera(t)
-
-  await getShutter(page).evaluate(shutter => {
-    const gl = document.querySelector('canvas').getContext('webgl')
-    shutter.click()
-    gl.getExtension('WEBGL_lose_context').loseContext()
+  await page.evaluate(() => {
+    const { drawImage } = window.CanvasRenderingContext2D.prototype
+    window.CanvasRenderingContext2D.prototype.drawImage = function (source, ...position) {
+      source.getContext?.('webgl').getExtension('WEBGL_lose_context').loseContext()
+      drawImage.call(this, source, ...position)
+    }
   })
+
+  await getShutter(page).click()
 
   await page.getByText('no shot was used').waitFor()
   assert.equal(await getShotsLeft(page), 16)

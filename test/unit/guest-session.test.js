@@ -98,6 +98,18 @@ test('recovers a roll with its used shots', async () => {
   assert.equal(session.getSnapshot().shotsLeft, 11)
 })
 
+test('counts earlier shots once when a device recovers its own roll', async () => {
+  const { server, network, session, takeShots, announceChange } = await createGuestFixture()
+  await takeShots(5)
+  server.guest = null
+  await announceChange()
+  network.getOutcome = request => request.method === 'POST' ? 'delivered' : 'dropped'
+
+  await session.recover('valid-token')
+
+  assert.equal(session.getSnapshot().shotsLeft, 11)
+})
+
 test('rejects an expired recovery link', async () => {
   const { session } = await createGuestFixture({ isJoined: false })
 

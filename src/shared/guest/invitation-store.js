@@ -96,10 +96,11 @@ export function createInvitationStore ({ api, storage, serverClock, clock, rando
     },
 
     // Applies a join or a recovery at once, so that the camera need not wait for a refetch.
-    setGuest (guest) {
+    setGuest ({ guest, acceptedClientIds }) {
       const { invitation } = store.getSnapshot()
       if (invitation && invitation.guest?.id !== guest.id) {
-        updateAndCache({ invitation: { ...invitation, guest, accepted_client_ids: [] }, roll: EMPTY_ROLL })
+        const joinedInvitation = { ...invitation, guest, accepted_client_ids: acceptedClientIds }
+        updateAndCache({ invitation: joinedInvitation, roll: EMPTY_ROLL })
       }
       refresh()
     },

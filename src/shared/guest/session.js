@@ -124,7 +124,9 @@ export function createGuestSession ({
 
   async function attachGuest (request) {
     try {
-      invitations.setGuest((await request).guest)
+      const { guest } = await request
+      const sentShots = shotStore.getSnapshot().shots.filter(shot => shot.guestId === guest.id)
+      invitations.setGuest({ guest, acceptedClientIds: sentShots.map(shot => shot.clientId) })
     } catch (error) {
       // A refusal means that the invitation is stale, and a lost response that it may be.
       invitations.invalidate()

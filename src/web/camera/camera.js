@@ -18,6 +18,16 @@ const PERMISSION_TIMEOUT_MS = 30_000
 // Long enough for the front camera's exposure to follow the lit screen.
 const SCREEN_FLASH_MS = 450
 
+const PAINT_TIMEOUT_MS = 100
+
+// The timeout covers a page that is hidden right after the tap, and so never paints.
+function waitForPaint () {
+  return new Promise(resolve => {
+    window.requestAnimationFrame(() => setTimeout(resolve))
+    setTimeout(resolve, PAINT_TIMEOUT_MS)
+  })
+}
+
 export function createCamera ({ telemetry }) {
   const store = createStore({
     status: 'idle',
@@ -155,21 +165,22 @@ export function createCamera ({ telemetry }) {
     return waitUntilStarted()
   }
 
-  async function renderPhoto () {
+  async function renderPhoto (settings) {
+    // The shutter's feedback paints first, because the full-size draw blocks the main thread.
+    await waitForPaint()
     if (getStatus() !== 'ready' || !source.isLive()) throw new Error('the camera is not delivering frames')
-    const photoCanvas = await viewfinder.renderPhoto(getRenderSettings())
     if (isFrameBlack(source.video)) {
       openCamera()
       throw new Error('the camera delivered a black frame')
     }
-    return photoCanvas
+    return viewfinder.renderPhoto(settings)
   }
 
-  async function renderPhotoWithScreenFlash () {
+  async function renderPhotoWithScreenFlash (settings) {
     store.update({ isScreenFlashing: true })
     try {
       await new Promise(resolve => setTimeout(resolve, SCREEN_FLASH_MS))
-      return await renderPhoto()
+      return await renderPhoto(settings)
     } finally {
       store.update({ isScreenFlashing: false })
     }
@@ -205,7 +216,8 @@ export function createCamera ({ telemetry }) {
 
     async capture () {
       const { isSelfie, isFlashOn } = store.getSnapshot()
-      const photoCanvas = await (isSelfie && isFlashOn ? renderPhotoWithScreenFlash() : renderPhoto())
+      const render = isSelfie && isFlashOn ? renderPhotoWithScreenFlash : renderPhoto
+      const photoCanvas = await render(getRenderSettings())
       return { ...await encodePhoto(photoCanvas), isSelfie }
     }
   }

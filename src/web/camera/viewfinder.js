@@ -5,20 +5,10 @@ import { createLookRenderer } from './look-renderer.js'
 import { copyToCanvas } from './photo-encoder.js'
 
 const MAX_PREVIEW_EDGE = 1080
-const PAINT_TIMEOUT_MS = 100
-
-// The timeout covers a page that is hidden right after the tap, and so never paints.
-function waitForPaint () {
-  return new Promise(resolve => {
-    window.requestAnimationFrame(() => setTimeout(resolve))
-    setTimeout(resolve, PAINT_TIMEOUT_MS)
-  })
-}
 
 export function createViewfinder ({ video }) {
   let renderer = null
   let container = null
-  let isRenderingPhoto = false
   let seed = Math.random()
 
   // iOS may never restore a lost context, so a new canvas replaces it. Throws without WebGL.
@@ -56,18 +46,14 @@ export function createViewfinder ({ video }) {
     },
 
     showFrame (settings) {
-      if (!container || isRenderingPhoto) return
+      if (!container) return
       loadFrame()
       drawPreview(settings)
     },
 
-    // Takes the frame at once, and lets the shutter's feedback paint before the full-size draw.
-    async renderPhoto (settings) {
+    // The canvas is back at its preview size before the task ends, so the photo is never painted.
+    renderPhoto (settings) {
       loadFrame()
-      isRenderingPhoto = true
-      await waitForPaint()
-      isRenderingPhoto = false
-
       renderer.draw({ ...settings, seed, maxEdge: MAX_PHOTO_EDGE })
       const { canvas } = renderer
       const photoCanvas = copyToCanvas({ source: canvas, width: canvas.width, height: canvas.height })
