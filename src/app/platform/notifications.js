@@ -4,6 +4,7 @@
 import notifee, {
   AlarmType, AndroidImportance, AuthorizationStatus, EventType, TriggerType
 } from '@notifee/react-native'
+import { Platform } from 'react-native'
 
 import { colors } from '#shared/tokens.js'
 
@@ -68,8 +69,8 @@ async function clear () {
 async function buildNotification ({ eventId, title, body }) {
   return {
     id: ID_PREFIX + eventId,
-    title,
-    body,
+    title: escapeForPlatform(title),
+    body: escapeForPlatform(body),
     data: { event_id: eventId },
     android: {
       channelId: await notifee.createChannel(CHANNEL),
@@ -80,6 +81,12 @@ async function buildNotification ({ eventId, title, body }) {
     },
     ios: { sound: 'default' }
   }
+}
+
+// On Android notifee parses the title and body as HTML.
+function escapeForPlatform (text) {
+  if (Platform.OS !== 'android') return text
+  return text.replaceAll('&', '&amp;').replaceAll('<', '&lt;').replaceAll('>', '&gt;')
 }
 
 async function getScheduledIds () {

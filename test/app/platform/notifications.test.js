@@ -1,5 +1,6 @@
 import { beforeEach, expect, jest, test } from '@jest/globals'
 import notifee, { AlarmType, EventType } from '@notifee/react-native'
+import { Platform } from 'react-native'
 
 import { createNotifications } from '#app/platform/notifications.js'
 
@@ -33,6 +34,15 @@ test('a push does not alert again when the scheduled notification is displayed',
   await createNotifications().show(notice)
 
   expect(notifee.displayNotification).not.toHaveBeenCalled()
+})
+
+test('escapes an event name on Android, where the body is HTML', async () => {
+  const platform = jest.replaceProperty(Platform, 'OS', 'android')
+
+  await createNotifications().show({ ...notice, body: 'Sam <3 Jo & <co>' })
+  platform.restore()
+
+  expect(notifee.displayNotification.mock.calls[0][0].body).toBe('Sam &lt;3 Jo &amp; &lt;co&gt;')
 })
 
 test('replaceSchedule uses an inexact alarm', async () => {

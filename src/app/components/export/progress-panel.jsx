@@ -14,7 +14,7 @@ export function ProgressPanel ({ label, detail, fraction, isRunning }) {
     <DisplayPanel>
       {isRunning && <KeepAwake />}
       <View style={styles.labels}>
-        <Text variant='displayLabel' aria-live='polite'>{label}</Text>
+        <View aria-live='polite'><Text variant='displayLabel'>{label}</Text></View>
         <Text variant='displayLabel'>{detail}</Text>
       </View>
       <SegmentGauge label={label} value={Math.floor(fraction * SEGMENT_COUNT)} total={SEGMENT_COUNT} />
