@@ -40,7 +40,7 @@ html:has(dialog[open]) {
 }
 
 .wordmark span {
-  color: var(--color-accent);
+  color: var(--color-accent-text);
 }
 
 .page-banner {
