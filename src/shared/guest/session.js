@@ -138,7 +138,7 @@ export function createGuestSession ({
 
   invitations.subscribe(handleInvitationChange)
   for (const source of [preferences, shotStore, shutter, uploadQueue]) source.subscribe(publish)
-  tabs.subscribe(() => shotStore.load().then(uploadQueue.drain))
+  tabs.subscribe(() => tabs.runExclusive('roll', shotStore.load).then(uploadQueue.drain))
 
   return {
     api,

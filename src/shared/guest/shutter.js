@@ -20,6 +20,8 @@ export function createShutter ({ shotStore, invitations, tabs, serverClock, cloc
         const message = `all ${invitation.event.shots_per_guest} shots are used or queued`
         throw createCodedError('roll_finished', message)
       }
+      // Other tabs reload once the lock is free, so they see the shot even if this tab dies now.
+      tabs.notifyChange()
       await shotStore.addShot({ shot, image })
     })
   }
