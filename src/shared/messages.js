@@ -5,6 +5,7 @@ const MESSAGES = {
   rate_limited: 'That was a lot at once. Wait a moment and try again.',
   validation_failed: 'Something there doesn’t look right. Check it and try again.',
   unauthorized: 'Please sign in again.',
+  mail_unavailable: 'We couldn’t send the email just now. Try again in a minute.',
   not_found: 'This is no longer here.',
   invalid_state: 'The event has moved on, so that can’t be done now.',
 

@@ -41,8 +41,8 @@ test('reconnects after the server ends the stream', async () => {
   expect(onOpen).toHaveBeenCalledTimes(2)
 })
 
-test('doubles the delay after each failure', async () => {
-  openStream('fail')
+test.each(['fail', { status: 502 }])('doubles the delay after each outcome %j', async outcome => {
+  openStream(outcome)
 
   await jest.advanceTimersByTimeAsync(1000 + 2000 + 4000 + 500)
 

@@ -33,9 +33,10 @@ test('requests the blurred cover photos with the session header', async () => {
 
   await openEvents(event)
 
-  expect(getImageSources()).toEqual([
-    { uri: `${server.url}/photos/${photo.id}/blurred`, headers: { Authorization: `Bearer ${event.host.token}` } }
-  ])
+  expect(getImageSources()).toEqual([{
+    uri: `${server.url}/photos/${photo.id}/blurred`,
+    headers: { Authorization: `Bearer ${event.host.token}` }
+  }])
 })
 
 test('shows a skeleton while loading', async () => {

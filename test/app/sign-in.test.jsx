@@ -53,6 +53,16 @@ describe('email step', () => {
     expect(screen.getByLabelText('Email')).toHaveDisplayValue('maya@example.com')
   })
 
+  test('says so when the email cannot be sent', async () => {
+    const { user } = await renderApp()
+    await server.mailbox.setAvailable(false)
+
+    await submitEmail({ user, email: createEmail() })
+
+    expect(await screen.findByText(/We couldn’t send the email/)).toBeOnTheScreen()
+    await server.mailbox.setAvailable(true)
+  })
+
   test('treats a 200 response with HTML as unreachable', async () => {
     const { user } = await renderApp()
     network.intercept(/auth\/code/, { status: 200, body: '<html>Venue Wi-Fi</html>' })

@@ -167,6 +167,19 @@ test('a sheet opens again after its backdrop closed it', async t => {
   await waitForText(app, 'Album ready')
 })
 
+test('a sheet taller than the screen scrolls to its buttons', async t => {
+  const { server, openApp } = await createEnvironment(t)
+  const contextOptions = { viewport: { width: 320, height: 480 } }
+  const app = await openDashboard({ openApp, event: await server.createEvent(), contextOptions })
+  await openRuleSection(app, 'Looks')
+  await app.getByRole('checkbox', { name: 'B&W' }).hover()
+
+  await dragFingers(app, [{ from: [160, 450], to: [160, 80] }])
+
+  const { y, height } = await app.getByRole('button', { name: 'Save' }).boundingBox()
+  assert.ok(y + height <= 480, `Save ends at ${y + height}`)
+})
+
 test('a date is picked in a sheet above the rule sheet', async t => {
   const { server, openApp } = await createEnvironment(t)
   const event = await server.createEvent()
@@ -191,6 +204,28 @@ test('a photo that failed to load is requested again', async t => {
   await server.addPhoto(await server.joinGuest(event))
 
   assert.equal((await waitForImages(app, { count: 1 })).length, 1)
+})
+
+test('with reduced motion a pushed screen does not slide', async t => {
+  const { server, openApp } = await createEnvironment(t)
+  const contextOptions = { reducedMotion: 'reduce' }
+  const app = await openDashboard({ openApp, event: await server.createEvent(), contextOptions })
+
+  await pressButton(app, 'Share')
+  await waitForText(app, 'Invite guests')
+
+  assert.equal(await getScreen(app).evaluate(screen => window.getComputedStyle(screen).transform), 'none')
+})
+
+test('with reduced motion a sheet opens and confirms', async t => {
+  const { server, openApp } = await createEnvironment(t)
+  const contextOptions = { reducedMotion: 'reduce' }
+  const app = await openDashboard({ openApp, event: await server.createEvent(), contextOptions })
+
+  await pressButton(app, 'End now')
+  await pressButton(app, 'End the event')
+
+  await waitForText(app, 'Album ready')
 })
 
 async function swipeFromEdge (app) {

@@ -29,6 +29,14 @@ async function createLargeEvent (server) {
   return event
 }
 
+function onShortPhone (arrange) {
+  const contextOptions = { viewport: { width: 375, height: 667 } }
+  return environment => arrange({
+    ...environment,
+    openApp: options => environment.openApp({ ...options, insets: '0', contextOptions })
+  })
+}
+
 function withSteps (arrange, act) {
   return async environment => {
     const app = await arrange(environment)
@@ -147,7 +155,16 @@ export const scenarios = {
   'dashboard-end-now': withSteps(openLive, press('End now')),
   'dashboard-reveal-now': withSteps(openEnded, press('Reveal now')),
   'dashboard-menu': withSteps(openLive, press('More')),
-  'dashboard-delete': withSteps(openLive, press('More', 'Delete event')),
+  'dashboard-delete': withSteps(openLive, async app => {
+    await press('More', 'Delete event')(app)
+    await app.getByRole('button', { name: 'Delete for good' }).hover()
+  }),
+  async 'dashboard-deleted' ({ server, openApp }) {
+    const { token } = await server.createHost()
+    const app = await openApp({ token, path: `/events/${crypto.randomUUID()}` })
+    await waitForText(app, 'This event is gone')
+    return app
+  },
 
   rules: withSteps(openLive, press('Rules')),
   'rules-details': withSteps(openLive, app => openRuleSection(app, 'Name and time')),
@@ -170,6 +187,18 @@ export const scenarios = {
 
   account: openAccount,
   'account-delete': withSteps(openAccount, press('Delete account')),
+
+  'error-boundary': withSteps(openEmptyEvents, async app => {
+    await app.evaluate(() => {
+      globalThis.previewServices.datePicker.Picker = () => { throw new Error('Render failed') }
+    })
+    await pressButton(app, 'Create')
+    await app.getByText('The film jammed').waitFor()
+  }),
+
+  'short-phone-sign-in': onShortPhone(openSignIn),
+  'short-phone-rules': onShortPhone(withSteps(openLive, app => openRuleSection(app, 'Looks'))),
+  'short-phone-share': onShortPhone(withSteps(openLive, press('Share'))),
 
   'large-text-sign-in': withLargeText(openSignIn),
   'large-text-events': withLargeText(openEvents),

@@ -28,6 +28,7 @@ export function openEventStream ({ url, headers, listeners, onOpen, onError }) {
   }
 
   function handleFailure () {
+    disconnect()
     onError()
     restartTimer(connect, Math.min(MIN_RETRY_DELAY_MS * 2 ** failureCount++, MAX_RETRY_DELAY_MS))
   }
@@ -45,7 +46,8 @@ export function openEventStream ({ url, headers, listeners, onOpen, onError }) {
       lineEndingCharacter: '\n'
     })
     source.addEventListener('open', () => { isAwaitingPing = true })
-    source.addEventListener('error', handleFailure)
+    // The library schedules its own retry after this listener returns, so it is closed afterwards.
+    source.addEventListener('error', () => restartTimer(handleFailure, 0))
     source.addEventListener('ping', () => {
       failureCount = 0
       restartTimer(handleFailure, SILENCE_TIMEOUT_MS)

@@ -28,12 +28,15 @@ export function createPersistOptions () {
   return {
     persister: createAsyncStoragePersister({ storage: AsyncStorage, key: 'query-cache' }),
     maxAge: CACHE_MAX_AGE_MS,
-    dehydrateOptions: {
-      // Data whose last refetch failed is kept too: it is what an offline start shows.
-      shouldDehydrateQuery: query => query.state.data !== undefined && query.meta?.persist !== false,
-      serializeData: keepFirstPage
-    }
+    dehydrateOptions: { shouldDehydrateQuery: shouldPersistQuery, serializeData: keepFirstPage }
   }
+}
+
+// Data whose last refetch failed is kept too: it is what an offline start shows. Each launch
+// restarts gcTime, so old data is dropped here.
+function shouldPersistQuery ({ state, meta }) {
+  const isRecent = Date.now() - state.dataUpdatedAt < CACHE_MAX_AGE_MS
+  return state.data !== undefined && isRecent && meta?.persist !== false
 }
 
 // Android cannot read back an AsyncStorage value above 2 MB, and a large album exceeds that.
@@ -44,6 +47,8 @@ function keepFirstPage (data) {
 
 /** React Query listens to browser events by default; a phone has AppState and NetInfo. */
 export function connectQueryManagers () {
+  // By default NetInfo polls a third party's server on iOS. Only `isConnected` is read here.
+  NetInfo.configure({ reachabilityShouldRun: () => false })
   focusManager.setEventListener(setFocused => {
     const subscription = AppState.addEventListener('change', state => setFocused(state === 'active'))
     return () => subscription.remove()

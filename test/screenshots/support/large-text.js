@@ -6,7 +6,7 @@ function enlargeText (app) {
       return { element, fontFamily, fontSize: parseFloat(fontSize), lineHeight: parseFloat(lineHeight) }
     })
     for (const { element, fontFamily, fontSize, lineHeight } of sizes) {
-      if (fontFamily.includes('Material') || element.closest('[role=timer]')) continue
+      if (fontFamily.includes('Material') || element.closest('[role=timer], [aria-label=Unspool]')) continue
       const scale = fontFamily.includes('Departure') ? 1.3 : 2
       element.style.fontSize = `${fontSize * scale}px`
       element.style.lineHeight = `${lineHeight * scale}px`

@@ -1,5 +1,5 @@
-import { useState } from 'react'
-import { TextInput, View } from 'react-native'
+import { useEffect, useState } from 'react'
+import { AccessibilityInfo, TextInput, View } from 'react-native'
 
 import { createThemedStyles, useColors } from '#app/styles/theme.jsx'
 import { fontFamilies, fontSizes, sizes, spacing } from '#shared/tokens.js'
@@ -9,6 +9,11 @@ import { Text } from './text.jsx'
 
 export function FieldError ({ message }) {
   const styles = useStyles()
+
+  useEffect(() => {
+    if (message) AccessibilityInfo.announceForAccessibility(message)
+  }, [message])
+
   if (!message) return null
 
   return (

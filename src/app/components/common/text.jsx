@@ -6,7 +6,9 @@ import { fontFamilies, fontSizes, lineHeights } from '#shared/tokens.js'
 // Display type is already large, so it scales less than body text does.
 const MAX_DISPLAY_SCALE = 1.3
 const MAX_TEXT_SCALE = 2
-const GLOW_RADIUS = 8
+
+// iOS draws a text shadow only when it has an offset.
+const GLOW = { textShadowOffset: { width: 0, height: 0 }, textShadowRadius: 8 }
 
 /**
  * @param {object} props
@@ -27,7 +29,7 @@ export function Text ({ variant = 'body', color, align, style, ...props }) {
       style={[
         variants[variant],
         { color: colors[role], textAlign: align },
-        hasGlow && { textShadowColor: colors.textGlow, textShadowRadius: GLOW_RADIUS },
+        hasGlow && { ...GLOW, textShadowColor: colors.textGlow },
         style
       ]}
       {...props}

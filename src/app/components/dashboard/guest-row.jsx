@@ -1,11 +1,15 @@
 import { memo } from 'react'
-import { View } from 'react-native'
+import { useWindowDimensions, View } from 'react-native'
 
 import { SegmentGauge } from '#app/components/common/segment-gauge.jsx'
 import { Text } from '#app/components/common/text.jsx'
 import { Touchable } from '#app/components/common/touchable.jsx'
 import { createThemedStyles } from '#app/styles/theme.jsx'
 import { sizes, spacing } from '#shared/tokens.js'
+
+// A narrow row has no room for a segment per shot.
+const NARROW_WINDOW_WIDTH = 360
+const NARROW_SEGMENT_COUNT = 8
 
 function getInitial (name) {
   return Array.from(name)[0]
@@ -15,6 +19,8 @@ function getInitial (name) {
 export const GuestRow = memo(function GuestRow ({ guest, shotsPerGuest, isLast, onPress }) {
   const styles = useStyles()
   const shotsLeft = shotsPerGuest - guest.shots_used
+  const { width } = useWindowDimensions()
+  const segmentCount = width < NARROW_WINDOW_WIDTH ? NARROW_SEGMENT_COUNT : shotsPerGuest
   const usage = `${guest.shots_used} taken · ${shotsLeft} left`
 
   return (
@@ -32,8 +38,8 @@ export const GuestRow = memo(function GuestRow ({ guest, shotsPerGuest, isLast, 
           <Text variant='secondary'>{usage}</Text>
         </View>
         <SegmentGauge
-          value={shotsLeft}
-          total={shotsPerGuest}
+          value={Math.ceil(shotsLeft * segmentCount / shotsPerGuest)}
+          total={segmentCount}
           height={14}
           fillRatio={0.6}
           style={styles.gauge}

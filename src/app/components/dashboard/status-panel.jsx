@@ -6,7 +6,7 @@ import { Icon } from '#app/components/common/icon.jsx'
 import { Text } from '#app/components/common/text.jsx'
 import { getNextTransitionTime, STATE_LABELS } from '#app/components/events/event-state.js'
 import { formatNumber } from '#shared/count-format.js'
-import { formatDateTime } from '#shared/time-format.js'
+import { formatDate } from '#shared/time-format.js'
 import { colors, sizes, spacing } from '#shared/tokens.js'
 
 const CAPTIONS = { draft: 'starts in', live: 'ends in', ended: 'reveals in' }
@@ -34,7 +34,7 @@ export function StatusPanel ({ event, onCountdownZero }) {
       <View style={styles.state}>
         <Icon name={ICONS[event.state]} size={event.state === 'live' ? 9 : 13} />
         <Text variant='displayLabel' style={styles.stateLabel}>
-          {STATE_LABELS[event.state]} · {CAPTIONS[event.state] ?? formatDateTime(event.reveal_at)}
+          {STATE_LABELS[event.state]} · {CAPTIONS[event.state] ?? formatDate(event.reveal_at)}
         </Text>
       </View>
       {targetAt

@@ -67,6 +67,6 @@ const styles = StyleSheet.create({
   row: { gap: spacing.xs, paddingBottom: spacing.xl },
   strip: { marginBottom: spacing.xs },
   heading: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.md },
-  name: { flex: 1 },
+  name: { flex: 1, minWidth: 0 },
   details: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: spacing.md }
 })

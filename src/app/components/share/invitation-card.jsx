@@ -19,7 +19,7 @@ export function InvitationCard ({ event, isOver }) {
       <Text variant='secondary' color='text' align='center'>
         {isOver
           ? 'Guests who joined scan this to get back to the event.'
-          : `Scan to shoot. No app needed.\n${event.shots_per_guest} shots each.`}
+          : `Scan to shoot. No app needed. ${event.shots_per_guest}\u00a0shots\u00a0each.`}
       </Text>
       <Text variant='secondary' align='center' selectable style={styles.fullWidth}>
         {event.join_url.replace(/^https?:\/\//, '')}
