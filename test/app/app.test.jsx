@@ -1,4 +1,5 @@
 import { describe, expect, jest, test } from '@jest/globals'
+import NetInfo from '@react-native-community/netinfo'
 import { screen, waitFor } from '@testing-library/react-native'
 import { Linking } from 'react-native'
 
@@ -16,6 +17,14 @@ test('sends a signed-out visitor of a host route to sign-in', async () => {
   await renderApp({ path: '/account' })
 
   expect(await screen.findByLabelText('Email')).toBeOnTheScreen()
+})
+
+test('disables NetInfo’s reachability requests to a third party', async () => {
+  await renderApp()
+  await screen.findByLabelText('Email')
+
+  const [{ reachabilityShouldRun }] = NetInfo.configure.mock.lastCall
+  expect(reachabilityShouldRun()).toBe(false)
 })
 
 test('an open sheet hides its screen from screen readers', async () => {

@@ -1,6 +1,7 @@
 import { describe, expect, jest, test } from '@jest/globals'
 import { screen } from '@testing-library/react-native'
 import { randomUUID } from 'node:crypto'
+import { AccessibilityInfo } from 'react-native'
 
 import { MINUTE_MS } from '#shared/time-format.js'
 
@@ -33,6 +34,16 @@ describe('email step', () => {
 
     expect(screen.getByRole('alert')).toHaveTextContent(/Enter an email address/)
     expect(network.findRequests(/auth\/code/)).toEqual([])
+  })
+
+  test('announces the error to a screen reader', async () => {
+    const { user } = await renderApp()
+    AccessibilityInfo.announceForAccessibility.mockClear()
+
+    await submitEmail({ user, email: 'maya@example' })
+
+    expect(AccessibilityInfo.announceForAccessibility)
+      .toHaveBeenCalledWith(expect.stringContaining('Enter an email address'))
   })
 
   test('trims and lower-cases the address', async () => {
