@@ -176,6 +176,18 @@ test('loads a failed thumbnail again when the connection returns', async t => {
   assert.ok(await getAlbumPhoto(page, 1).locator('img').evaluate(image => image.naturalWidth > 0))
 })
 
+test('shows the grid’s thumbnail in the viewer while offline', async t => {
+  const { page } = await openRevealedEvent(await createEnvironment(t))
+  await page.locator('.photo-tile-loaded').nth(2).waitFor()
+  await page.context().setOffline(true)
+
+  await openViewer(page, 1)
+
+  const alpha = await getViewer(page).getByRole('img').locator('canvas')
+    .evaluate(canvas => canvas.getContext('2d').getImageData(0, 0, 1, 1).data[3])
+  assert.equal(alpha, 255)
+})
+
 test('moves through the viewer with the arrow keys', async t => {
   const { page } = await openRevealedEvent(await createEnvironment(t))
   await openViewer(page, 1)

@@ -4,6 +4,15 @@ import { useElementWidth } from '#web/hooks/use-element-width.js'
 
 const NEIGHBOR_COUNT = 2
 
+// The browser revalidates a thumbnail on every use. The grid's copy shows without that round trip.
+function copyTileImage (canvas) {
+  const image = canvas && document.querySelector(`.photo-tile-loaded img[src="${canvas.dataset.url}"]`)
+  if (!image) return
+  canvas.width = image.naturalWidth
+  canvas.height = image.naturalHeight
+  canvas.getContext('2d').drawImage(image, 0, 0)
+}
+
 function getScrolledIndex (strip) {
   return Math.round(strip.scrollLeft / strip.getBoundingClientRect().width)
 }
@@ -45,6 +54,7 @@ export function ViewerSlides ({ photos, index, originalUrl, onIndexChange }) {
             aria-label={`Photo by ${photo.guest_name}`}
             aria-hidden={!isCurrent}
           >
+            <canvas ref={copyTileImage} data-url={photo.thumbnail_url} />
             {isCurrent && originalUrl && <img src={originalUrl} alt='' decoding='async' />}
           </div>
         )

@@ -38,7 +38,7 @@
 }
 
 .viewer-slide,
-.viewer-slide img {
+.viewer-slide > * {
   position: absolute;
   top: 0;
   width: 100%;
@@ -51,7 +51,7 @@
   scroll-snap-stop: always;
 }
 
-.viewer-slide img {
+.viewer-slide > * {
   object-fit: contain;
 }
 

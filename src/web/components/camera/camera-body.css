@@ -53,6 +53,8 @@
   width: calc(100% - var(--space-lg));
   width: calc(min(100cqw, max(100cqh * 3 / 4, 340px)) - var(--space-lg));
   margin: auto;
+  /* Under a fully opaque layer, Chromium's software compositor drops a mirrored band of canvas. */
+  opacity: 0.97;
 }
 
 .camera-notices .notice {

@@ -27,7 +27,7 @@
 .look-picker-sample {
   position: relative;
   flex: 1;
-  min-height: 72px;
+  min-height: clamp(var(--size-touch-target), 20vh - 48px, 72px);
   background: var(--color-divider);
   outline: 2px solid transparent;
   outline-offset: 2px;

@@ -78,7 +78,7 @@ html:has(dialog[open]) {
 }
 
 /* With the keyboard up, in landscape or with large text, a sticky footer would hide the content. */
-@media (max-height: 30em) {
+@media (max-height: 26em) {
   .page-footer {
     position: static;
   }
@@ -92,7 +92,7 @@ html:has(dialog[open]) {
 .message-page .page-content {
   justify-content: center;
   gap: var(--space-lg);
-  padding-bottom: 12vh;
+  padding-bottom: clamp(var(--space-sm), 20vh - 56px, 96px);
 }
 
 #app:not(:empty) + .page-skeleton {
