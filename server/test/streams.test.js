@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict'
 import { describe, test } from 'node:test'
 
+import { HOUR_MS } from '#src/clock.js'
 import { createCoalescer } from '#src/streams/coalescer.js'
 import { invalidateForGuests, invalidateForHost } from '#src/streams/publish.js'
 import { assertError } from '#test/support/assertions.js'
@@ -150,4 +151,29 @@ test('a burst is sent as its first message at once and one merged message later'
   await waitUntil(() => sent.length > 1)
 
   assert.deepEqual(sent, [['event'], ['photos', 'guests']])
+})
+
+test('a delayed invalidation is not postponed by later ones', async () => {
+  const sent = []
+  const coalescer = createCoalescer(message => sent.push(message.resources))
+
+  coalescer.add({ event_id: 'a', resources: ['photos'] }, 1)
+  coalescer.add({ event_id: 'a', resources: ['photos'] }, HOUR_MS)
+  assert.deepEqual(sent, [])
+  await waitUntil(() => sent.length > 0)
+
+  assert.deepEqual(sent, [['photos']])
+})
+
+test("at a large event, others' shots wait, and a rule change takes them along at once", async t => {
+  const { event, guest, otherGuest } = await createEventWithGuests({ reveal_mode: 'instant' })
+  const stream = await openGuestStream(event, guest)
+  t.mock.method(server.services.streamHub, 'countSubscribers', () => 1_000_000)
+  t.mock.method(Math, 'random', () => 0.5)
+
+  await server.addPhoto(otherGuest)
+  await server.updateEvent(event, { shots_per_guest: 24 })
+
+  const { data } = await stream.waitForMessage(message => message.event === 'invalidate')
+  assert.deepEqual(data.resources, ['photos', 'event'])
 })

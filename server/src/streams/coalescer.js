@@ -6,24 +6,39 @@ const COALESCE_INTERVAL_MS = 500
  */
 export function createCoalescer (send) {
   const resourcesByEventId = new Map()
-  let timer
+  let isDue = false
+  let intervalTimer
+  let delayTimer
 
   function flush () {
-    timer = resourcesByEventId.size > 0 ? setTimeout(flush, COALESCE_INTERVAL_MS) : undefined
+    intervalTimer = undefined
+    if (!isDue) return
     for (const [eventId, resources] of resourcesByEventId) {
       send({ event_id: eventId, resources: [...resources] })
     }
     resourcesByEventId.clear()
+    isDue = false
+    clearTimeout(delayTimer)
+    delayTimer = undefined
+    intervalTimer = setTimeout(flush, COALESCE_INTERVAL_MS)
+  }
+
+  function markDue () {
+    isDue = true
+    if (!intervalTimer) flush()
   }
 
   return {
-    add ({ event_id: eventId, resources }) {
+    /** With `delayMs`, the invalidation waits that long, unless another one is sent first. */
+    add ({ event_id: eventId, resources }, delayMs = 0) {
       resourcesByEventId.set(eventId, new Set([...resourcesByEventId.get(eventId) ?? [], ...resources]))
-      if (!timer) flush()
+      if (delayMs === 0) markDue()
+      else delayTimer ??= setTimeout(markDue, delayMs)
     },
 
     stop () {
-      clearTimeout(timer)
+      clearTimeout(intervalTimer)
+      clearTimeout(delayTimer)
     }
   }
 }

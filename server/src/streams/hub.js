@@ -55,6 +55,8 @@ export async function startStreamHub ({ config, logger }) {
       }
     },
 
+    countSubscribers: topic => emitter.listenerCount(topic),
+
     async stop () {
       isStopped = true
       clearTimeout(reconnectTimer)

@@ -9,8 +9,11 @@ import { getDeviceTopic, getEventTopic, getHostTopic, getSessionTopic } from '#s
 
 const PING_INTERVAL_MS = 20_000
 const CLIENT_RETRY_DELAY_MS = 1000
+// In an instant album each shot invalidates every guest's page. A random delay of up to this much
+// per open stream keeps their refetches near 50 a second, however large the event.
+const ALBUM_DELAY_MS_PER_STREAM = 40
 
-function openStream ({ streamHub, response, topics }) {
+function openStream ({ streamHub, response, topics, getDelayMs = () => 0 }) {
   // The client left during the lookups, so no `close` event will follow.
   if (response.destroyed) return
 
@@ -18,7 +21,7 @@ function openStream ({ streamHub, response, topics }) {
   const coalescer = createCoalescer(data => send('invalidate', data))
   const pingTimer = setInterval(() => send('ping', {}), PING_INTERVAL_MS)
   const unsubscribe = streamHub.subscribe(topics, ({ type, data }) => {
-    if (type === 'invalidate') coalescer.add(data)
+    if (type === 'invalidate') coalescer.add(data, getDelayMs(data))
     else if (type === 'close') close()
     else send(type, data)
   })
@@ -55,7 +58,13 @@ export function createStreamRouter ({ database, streamHub }) {
     const event = await getEventByJoinCode(database, request.params.joinCode)
     const device = { eventId: event.id, deviceTokenHash }
     assertNotRemoved(await findGuestByDevice(database, device))
-    openStream({ streamHub, response, topics: [getEventTopic(event.id), getDeviceTopic(device)] })
+
+    const eventTopic = getEventTopic(event.id)
+    // A reveal, a rule change and the guest's own shot all name `event`, and are never delayed.
+    const getDelayMs = ({ resources }) => resources.includes('event')
+      ? 0
+      : Math.random() * ALBUM_DELAY_MS_PER_STREAM * streamHub.countSubscribers(eventTopic)
+    openStream({ streamHub, response, topics: [eventTopic, getDeviceTopic(device)], getDelayMs })
   })
 
   return router
