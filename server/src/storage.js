@@ -5,6 +5,8 @@ import path from 'node:path'
 
 // Holds several photos, so that an archive's reads and writes overlap.
 const WRITE_BUFFER_BYTES = 4 * 1024 * 1024
+// An upload in flight may add a file to a directory that is being removed.
+const REMOVE_RETRY_COUNT = 3
 
 /** Everything under this key is erased with the event. */
 export function getEventKey (eventId) {
@@ -79,7 +81,7 @@ export async function createStorage ({ directory }) {
 
     /** Removes a file or a directory tree. A missing key is not an error. */
     remove (key) {
-      return fs.rm(getPath(key), { recursive: true, force: true })
+      return fs.rm(getPath(key), { recursive: true, force: true, maxRetries: REMOVE_RETRY_COUNT })
     }
   }
 }

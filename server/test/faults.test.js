@@ -100,6 +100,19 @@ test('a full disk gives 503, spends no shot and leaves no file', async t => {
   assert.equal((await server.uploadPhoto(guest)).body.shots_used, 1)
 })
 
+test('an upload whose event is deleted during the write gets 404 and leaves no file', async t => {
+  const { event, guest } = await createEventWithGuest()
+  const { storage } = server.services
+  t.mock.method(storage, 'writeDurably', async ([{ key, data }]) => {
+    await server.request(event.host, 'DELETE', `/events/${event.id}`)
+    await fs.writeFile(storage.getPath(key), data)
+  })
+
+  assertError(await server.uploadPhoto(guest), 404, 'not_found')
+
+  assert.equal(await countFiles(event), 0)
+})
+
 describe('the sweep', () => {
   test('removes the files of an upload that kill -9 interrupted, and keeps an acknowledged one', async () => {
     const { event, guest } = await createEventWithGuest()

@@ -7,6 +7,7 @@ import pLimit from 'p-limit'
 
 import { withTransaction } from '#src/database.js'
 import { ApiError, createNotFoundError } from '#src/errors.js'
+import { findEvent } from '#src/events/queries.js'
 import { assertNotRemoved } from '#src/guests/rules.js'
 import { publishPhotoChange } from '#src/photos/album-changes.js'
 import { getImageKey, getStorageKey, IMAGE_SIZES } from '#src/photos/image-keys.js'
@@ -110,6 +111,10 @@ async function storeShot ({ database, storage, clock }, { uploader, shot, readBo
     return result
   } catch (error) {
     if (!isCommitSent) await removeUploadFiles()
+    // Deleting the event erases its directory, also during a write.
+    if (error.code === 'ENOENT' && !await findEvent(database, ids.eventId)) {
+      throw createNotFoundError('the event does not exist')
+    }
     throw error
   }
 }
