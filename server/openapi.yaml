@@ -68,7 +68,7 @@ paths:
               required: [email, code]
               properties:
                 email: { $ref: '#/components/schemas/EmailInput' }
-                code: { type: string, maxLength: 32, description: White space is ignored. }
+                code: { type: string, maxLength: 32, description: Spaces and hyphens are ignored. }
       responses:
         '200':
           description: The new session.
@@ -147,6 +147,7 @@ paths:
           application/json:
             schema: { $ref: '#/components/schemas/NewEvent' }
       responses:
+        '200': { $ref: '#/components/responses/Event' }
         '201': { $ref: '#/components/responses/Event' }
         default: { $ref: '#/components/responses/Error' }
   /events/{event_id}:
@@ -403,7 +404,7 @@ paths:
       operationId: uploadPhoto
       summary: Spend one shot
       description: |
-        409 `roll_finished`, `event_ended`, `event_not_started`; 422 `look_not_allowed`,
+        409 `roll_finished`, `event_ended`; 422 `look_not_allowed`,
         `invalid_image`; 413 `payload_too_large` past 10 MB or 25 megapixels; 403 `guest_removed`.
         Retry after a 408, a 429 or any 5xx.
       security: [{ deviceHeader: [] }, { deviceCookie: [] }]
@@ -550,6 +551,15 @@ paths:
             application/json:
               schema: { $ref: '#/components/schemas/Error' }
             text/html: {}
+    head:
+      operationId: probeExport
+      summary: The headers of the download, which download managers ask for first
+      security: []
+      responses:
+        '200': { $ref: '#/components/responses/Archive' }
+        '206': { $ref: '#/components/responses/Archive' }
+        '304': { $ref: '#/components/responses/NotModified' }
+        default: { $ref: '#/components/responses/Error' }
 
   /inbox:
     get:
@@ -899,7 +909,10 @@ components:
       required:
         [name, starts_at, ends_at, time_zone, shots_per_guest, reveal_mode, visibility,
          allowed_looks, default_look]
-      properties: &eventRules
+      properties:
+        client_id:
+          $ref: '#/components/schemas/Id'
+          description: Makes a retry safe. A repeat creates nothing and gets 200 with the stored event.
         name: { $ref: '#/components/schemas/EventName' }
         starts_at: { $ref: '#/components/schemas/Time' }
         ends_at: { $ref: '#/components/schemas/Time' }
@@ -913,7 +926,17 @@ components:
     EventChanges:
       type: object
       additionalProperties: false
-      properties: *eventRules
+      properties:
+        name: { $ref: '#/components/schemas/EventName' }
+        starts_at: { $ref: '#/components/schemas/Time' }
+        ends_at: { $ref: '#/components/schemas/Time' }
+        time_zone: { $ref: '#/components/schemas/TimeZone' }
+        shots_per_guest: { $ref: '#/components/schemas/ShotsPerGuest' }
+        reveal_mode: { $ref: '#/components/schemas/RevealMode' }
+        reveal_delay_hours: { $ref: '#/components/schemas/RevealDelayHours' }
+        visibility: { $ref: '#/components/schemas/Visibility' }
+        allowed_looks: { $ref: '#/components/schemas/AllowedLooks' }
+        default_look: { $ref: '#/components/schemas/Look' }
     Event:
       type: object
       additionalProperties: false
@@ -1048,11 +1071,14 @@ components:
     PhotoPage:
       type: object
       additionalProperties: false
-      required: [photos, next_cursor, total_count]
+      required: [photos, next_cursor, total_count, removed_count]
       properties:
         photos: { type: array, items: { $ref: '#/components/schemas/Photo' } }
         next_cursor: { type: [string, 'null'] }
         total_count: { type: integer, description: The number of photos on all pages. }
+        removed_count:
+          type: integer
+          description: The number of photos that have left this list. It never decreases.
     Upload:
       type: object
       additionalProperties: false

@@ -72,6 +72,17 @@ describe('listing', () => {
     assert.deepEqual(getIds(body.photos), [benPhoto.id])
   })
 
+  test("counts a deleted photo and a removed guest's in removed_count", async () => {
+    const { event, ana, ben, anaPhoto } = await createEventWithTwoTakers()
+    await server.addPhoto(ana)
+    await server.deletePhoto(event, anaPhoto)
+    await server.removeGuest(event, ben)
+
+    const { body } = await server.listPhotos(event.host, event)
+
+    assert.deepEqual([body.total_count, body.removed_count], [1, 2])
+  })
+
   test('filters the photos and total_count by guest_id', async () => {
     const { event, ben, benPhoto } = await createEventWithTwoTakers()
 
@@ -91,7 +102,7 @@ describe('listing', () => {
 
     const { body } = await server.listPhotos(ana, event, { guest_id: ben.id })
 
-    assert.deepEqual(body, { photos: [], next_cursor: null, total_count: 0 })
+    assert.deepEqual(body, { photos: [], next_cursor: null, total_count: 0, removed_count: 0 })
   })
 
   test("has client_id only on the caller's own photos", async () => {

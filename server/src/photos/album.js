@@ -18,7 +18,7 @@ import {
 import { serializePhoto } from '#src/photos/serializers.js'
 import { invalidateForHost } from '#src/streams/publish.js'
 
-const EMPTY_PAGE = { photos: [], next_cursor: null, total_count: 0 }
+const EMPTY_PAGE = { photos: [], next_cursor: null, total_count: 0, removed_count: 0 }
 
 /** Returns undefined for anyone but the event's host and its current guests. */
 function resolveViewer (event, caller) {
@@ -54,17 +54,16 @@ export async function loadAlbumPage (services, { eventId, caller, guestId, curso
 
   const filter = { eventId, guestId: isLimitedToOwn ? access.guestId : guestId }
   const after = cursor ? decodeCursor(cursor) : undefined
+  // Clients keep a page while removed_count is unchanged, so it must not be newer than the rows.
+  const counts = await countAlbumPhotos(services.database, filter)
   // The extra row shows whether another page follows.
-  const [rows, totalCount] = await Promise.all([
-    listAlbumPhotos(services.database, { ...filter, after, limit: limit + 1 }),
-    countAlbumPhotos(services.database, filter)
-  ])
+  const rows = await listAlbumPhotos(services.database, { ...filter, after, limit: limit + 1 })
   const photos = rows.slice(0, limit)
 
   return {
     photos: photos.map(photo => serializePhoto(photo, access)),
     next_cursor: rows.length > limit ? encodeCursor(photos.at(-1)) : null,
-    total_count: totalCount
+    ...counts
   }
 }
 

@@ -49,11 +49,16 @@ export function listAlbumPhotos (database, { eventId, guestId, after = FIRST_POS
     LIMIT (SELECT $5::integer)`, [eventId, guestId, after.takenAt, after.id, limit])
 }
 
-export async function countAlbumPhotos (database, { eventId, guestId }) {
-  const row = await queryRow(database, `
-    SELECT coalesce(sum(photo_count), 0)::integer AS count FROM guests
-    WHERE event_id = $1 AND ($2::uuid IS NULL OR id = $2) AND NOT removed`, [eventId, guestId])
-  return row.count
+/** Resolves to `{ total_count, removed_count }`: the shots in the album, and those that have left it. */
+export function countAlbumPhotos (database, { eventId, guestId }) {
+  return queryRow(database, `
+    SELECT total_count, shot_count - total_count AS removed_count
+    FROM (
+      SELECT coalesce(sum(photo_count) FILTER (WHERE NOT removed), 0)::integer AS total_count,
+        coalesce(sum(shots_used), 0)::integer AS shot_count
+      FROM guests
+      WHERE event_id = $1 AND ($2::uuid IS NULL OR id = $2)
+    ) counts`, [eventId, guestId])
 }
 
 /** The latest photos of each event, in album order. */
