@@ -94,7 +94,7 @@ async function seedPhoto (services, { event, deviceTokenHash, index }) {
 async function seedEvent (services, { hostId, sample }) {
   const now = services.clock.now()
   const startsAt = addMilliseconds(now, sample.startHour * HOUR_MS)
-  const event = await createEvent(withTime(services, startsAt < now ? startsAt : now), {
+  const { event } = await createEvent(withTime(services, startsAt < now ? startsAt : now), {
     hostId,
     rules: {
       starts_at: startsAt,

@@ -27,9 +27,12 @@ CREATE TABLE rate_limits (
   expire bigint
 );
 
+-- No constraint orders the three times, so that an operator can change any one of them.
 CREATE TABLE events (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
   host_id uuid NOT NULL REFERENCES hosts,
+  -- Chosen by the host's device, so that a retried request creates no second event.
+  client_id uuid,
   name text NOT NULL CHECK (char_length(name) BETWEEN 1 AND 60),
   starts_at timestamptz NOT NULL,
   ends_at timestamptz NOT NULL,
@@ -48,13 +51,14 @@ CREATE TABLE events (
   state text NOT NULL DEFAULT 'draft' CHECK (state IN ('draft', 'live', 'ended', 'revealed')),
   join_code text NOT NULL UNIQUE CHECK (char_length(join_code) = 10),
   created_at timestamptz NOT NULL DEFAULT now(),
-  CONSTRAINT events_time_order CHECK (starts_at <= ends_at AND ends_at <= reveal_at),
+  UNIQUE (host_id, client_id),
+  UNIQUE (id, host_id),
   CONSTRAINT events_delay_mode CHECK ((reveal_mode = 'delayed') = (reveal_delay_hours > 0)),
   CONSTRAINT events_default_look CHECK (default_look = ANY (allowed_looks))
 );
 CREATE INDEX events_by_host ON events (host_id, created_at);
 CREATE INDEX events_by_start ON events (starts_at) WHERE state = 'draft';
-CREATE INDEX events_by_end ON events (ends_at) WHERE state = 'live';
+CREATE INDEX events_by_end ON events (ends_at) WHERE state IN ('draft', 'live');
 CREATE INDEX events_by_reveal ON events (reveal_at) WHERE state = 'ended';
 
 CREATE TABLE guests (

@@ -1,8 +1,9 @@
 -- A payment outlives its event and its host, so that an open store transaction can be finished.
 CREATE TABLE payments (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
-  event_id uuid REFERENCES events ON DELETE SET NULL,
+  -- Foreign keys lock their rows in this order, which must be the lock order: host, then event.
   host_id uuid REFERENCES hosts ON DELETE SET NULL,
+  event_id uuid REFERENCES events ON DELETE SET NULL,
   from_tier integer NOT NULL,
   tier integer NOT NULL CHECK (tier IN (25, 75, 150, 300) AND tier > from_tier),
   product_id text NOT NULL,

@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict'
+import { randomUUID } from 'node:crypto'
 import { describe, test } from 'node:test'
 
 import { addMilliseconds, HOUR_MS } from '#src/clock.js'
@@ -87,6 +88,36 @@ describe('creating', () => {
       Array.from({ length: 30 }, () => server.request(host, 'POST', '/events', { body })))
 
     assert.deepEqual(countOutcomes(responses), { 201: 30 })
+  })
+})
+
+describe('creating with a client_id', () => {
+  const post = (host, body) => server.request(host, 'POST', '/events', { body })
+  const buildBody = () => buildEventRules({ now: server.clock.now(), client_id: randomUUID() })
+
+  test('returns 200 with the stored event for a repeat after its ends_at', async () => {
+    const [host, body] = [await server.createHost(), buildBody()]
+    const { body: event } = await post(host, body)
+    server.clock.set(event.ends_at)
+
+    const response = await post(host, { ...body, name: 'Renamed' })
+
+    assert.deepEqual([response.status, response.body.id, response.body.name], [200, event.id, event.name])
+  })
+
+  test('creates one event for ten simultaneous repeats', async () => {
+    const [host, body] = [await server.createHost(), buildBody()]
+
+    const responses = await Promise.all(Array.from({ length: 10 }, () => post(host, body)))
+
+    assert.deepEqual(countOutcomes(responses), { 201: 1, 200: 9 })
+  })
+
+  test('creates a separate event for another host', async () => {
+    const body = buildBody()
+    await post(await server.createHost(), body)
+
+    assert.equal((await post(await server.createHost(), body)).status, 201)
   })
 })
 

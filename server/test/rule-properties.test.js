@@ -72,7 +72,7 @@ test('no sequence of actions lowers shots_per_guest after the start', () => {
   }), OPTIONS)
 })
 
-test('no sequence of actions breaks the constraints of the events table', () => {
+test('no sequence of actions makes the rules inconsistent', () => {
   fc.assert(fc.property(history, snapshots => {
     for (const { event } of snapshots) {
       assert.ok(isAscending([event.starts_at, event.ends_at, event.reveal_at]))

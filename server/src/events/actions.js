@@ -1,14 +1,17 @@
 import { withTransaction } from '#src/database.js'
 import { eraseKeys, recordErasures } from '#src/erasures.js'
 import { createJoinCode } from '#src/events/join-code.js'
-import { deleteEvents, insertEvent, lockHostEvent, updateEventRules } from '#src/events/queries.js'
+import {
+  deleteEvents, getEventByClientId, insertEvent, lockHostEvent, updateEventRules
+} from '#src/events/queries.js'
 import { buildEvent } from '#src/events/rules.js'
 import { isAlbumUnlocked, resolveEventState } from '#src/events/state.js'
 import { persistEventState } from '#src/events/transitions.js'
 import { getEventKey } from '#src/storage.js'
 import { invalidateForHost, publishInvalidations } from '#src/streams/publish.js'
 
-export function createEvent ({ database, clock }, { hostId, rules }) {
+/** Resolves to `{ event, isNew }`. A repeated `clientId` gives the stored event. */
+export function createEvent ({ database, clock }, { hostId, clientId, rules }) {
   const now = clock.now()
   const draft = buildEvent(rules, now)
 
@@ -16,12 +19,15 @@ export function createEvent ({ database, clock }, { hostId, rules }) {
     const event = await insertEvent(client, {
       ...draft,
       host_id: hostId,
+      client_id: clientId,
       join_code: createJoinCode(),
       state: resolveEventState(draft, now),
       created_at: now
     })
+    if (!event) return { event: await getEventByClientId(client, { hostId, clientId }), isNew: false }
+
     await invalidateForHost(client, { event, resources: ['event'] })
-    return event
+    return { event, isNew: true }
   })
 }
 

@@ -24,6 +24,14 @@ export function findEvent (database, eventId) {
   return queryRow(database, 'SELECT * FROM events WHERE id = $1', [eventId])
 }
 
+export function findEventByClientId (database, { hostId, clientId }) {
+  return queryRow(database, 'SELECT * FROM events WHERE host_id = $1 AND client_id = $2', [hostId, clientId])
+}
+
+export async function getEventByClientId (database, { hostId, clientId }) {
+  return requireEvent(await findEventByClientId(database, { hostId, clientId }))
+}
+
 /** Resolves to undefined when the event does not exist. */
 export function lockEvent (client, eventId) {
   return queryRow(client, `SELECT * FROM events WHERE id = $1 ${LOCK}`, [eventId])
@@ -59,8 +67,8 @@ export async function listDueEventIds (database, now) {
   const rows = await queryRows(database, `
     SELECT id FROM events
     WHERE (state = 'draft' AND starts_at <= $1)
-      OR (state = 'live' AND ends_at <= $1)
-      OR (state = 'ended' AND reveal_at <= $1)`, [now])
+      OR (state IN ('draft', 'live') AND ends_at <= $1)
+      OR (state = 'ended' AND reveal_at <= $1 AND ends_at <= $1)`, [now])
   return rows.map(row => row.id)
 }
 
@@ -72,15 +80,18 @@ function getRuleValues (event) {
   ]
 }
 
+/** Resolves to undefined when the host has an event with the same `client_id`. */
 export function insertEvent (database, event) {
   return queryRow(database, `
     INSERT INTO events (
       name, starts_at, ends_at, time_zone, shots_per_guest, reveal_mode, reveal_delay_hours,
-      reveal_at, visibility, allowed_looks, default_look, host_id, join_code, state, created_at
+      reveal_at, visibility, allowed_looks, default_look, host_id, client_id, join_code, state,
+      created_at
     )
-    VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, $13, $14, $15)
+    VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, $13, $14, $15, $16)
+    ON CONFLICT (host_id, client_id) DO NOTHING
     RETURNING *`,
-  [...getRuleValues(event), event.host_id, event.join_code, event.state, event.created_at])
+  [...getRuleValues(event), event.host_id, event.client_id, event.join_code, event.state, event.created_at])
 }
 
 export function updateEventRules (client, event) {

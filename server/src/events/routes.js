@@ -2,7 +2,7 @@ import { Router } from 'express'
 
 import { requireHost } from '#src/auth/caller.js'
 import { changeEvent, createEvent, deleteEvent } from '#src/events/actions.js'
-import { getHostEvent, listHostEvents } from '#src/events/queries.js'
+import { findEventByClientId, getHostEvent, listHostEvents } from '#src/events/queries.js'
 import { applyEdit, applyEnd, applyReveal, applyStart, parseEventRules } from '#src/events/rules.js'
 import { loadHostEventResponse, loadHostEventResponses } from '#src/events/serializers.js'
 import { createSharedRateLimit } from '#src/rate-limit.js'
@@ -17,6 +17,16 @@ export function createEventRouter (services) {
   const eventsPerHost =
     createSharedRateLimit({ database, name: 'events-per-host', points: 100, durationSeconds: 3600 })
 
+  // A retry skips the rules, because its `ends_at` may have passed since the first request.
+  async function findOrCreateEvent ({ hostId, clientId, fields }) {
+    const storedEvent = clientId && await findEventByClientId(database, { hostId, clientId })
+    if (storedEvent) return { event: storedEvent, isNew: false }
+
+    const rules = parseEventRules(fields)
+    await eventsPerHost.consume(hostId)
+    return createEvent(services, { hostId, clientId, rules })
+  }
+
   async function sendChangedEvent (request, response, applyChange) {
     const event = await changeEvent(services, { ...getEventScope(request), applyChange })
     response.json(await loadHostEventResponse(services, event))
@@ -28,11 +38,9 @@ export function createEventRouter (services) {
   })
 
   router.post('/events', async (request, response) => {
-    const hostId = requireHost(request).id
-    const rules = parseEventRules(request.body)
-    await eventsPerHost.consume(hostId)
-    const event = await createEvent(services, { hostId, rules })
-    response.status(201).json(await loadHostEventResponse(services, event))
+    const { client_id: clientId, ...fields } = request.body
+    const { event, isNew } = await findOrCreateEvent({ hostId: requireHost(request).id, clientId, fields })
+    response.status(isNew ? 201 : 200).json(await loadHostEventResponse(services, event))
   })
 
   router.get('/events/:eventId', async (request, response) => {

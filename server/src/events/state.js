@@ -2,11 +2,10 @@
 
 import { addMilliseconds, HOUR_MS } from '#src/clock.js'
 
+/** No event is revealed before `ends_at`, also when an operator has moved it past `reveal_at`. */
 export function resolveEventState (event, now) {
-  if (now >= event.reveal_at) return 'revealed'
-  if (now >= event.ends_at) return 'ended'
-  if (now >= event.starts_at) return 'live'
-  return 'draft'
+  if (now < event.ends_at) return now < event.starts_at ? 'draft' : 'live'
+  return now < event.reveal_at ? 'ended' : 'revealed'
 }
 
 export function isAlbumUnlocked (event, now) {
