@@ -1,3 +1,5 @@
+import assert from 'node:assert/strict'
+
 import { LOOK_IDS, LOOKS } from '#shared/looks/catalog.js'
 import {
   getShutter, selectLook, takeShot, waitForAllSent, waitForShotsLeft, waitForShutter
@@ -7,12 +9,13 @@ import { BYTES_PER_KB, getMedian } from './statistics.js'
 
 const SHOT_COUNT = 11
 const SCENES = ['portrait', 'night-lights', 'dogs', 'stream']
-const FULL_CAMERA_SIZE = { width: 1536, height: 2048 }
+// Chromium's fake camera crops a portrait feed of this size, and delivers a landscape one whole.
+const FULL_CAMERA_SIZE = { width: 2048, height: 1536 }
 
 // Times run from the tap's input event until the frame that has the change has been painted.
 function recordShutterTimes () {
   const counter = document.querySelector('[aria-label="Shots left"]')
-  window.shutterTimes = { blinkMs: [], counterMs: [] }
+  window.shutterTimes = { inputDelayMs: [], blinkMs: [], counterMs: [] }
 
   function recordWhen ({ hasChanged, tapTime, samples }) {
     window.requestAnimationFrame(() => {
@@ -22,7 +25,8 @@ function recordShutterTimes () {
   }
 
   document.addEventListener('click', ({ timeStamp: tapTime }) => {
-    const { blinkMs, counterMs } = window.shutterTimes
+    const { inputDelayMs, blinkMs, counterMs } = window.shutterTimes
+    inputDelayMs.push(performance.now() - tapTime)
     const previousBlink = document.querySelector('.viewfinder-blink')
     const previousCount = counter.textContent
     const hasBlinked = () => document.querySelector('.viewfinder-blink') !== previousBlink
@@ -40,10 +44,12 @@ export async function measureShutter (environment) {
     await waitForShotsLeft(page, event.shots_per_guest - shotNumber)
     await waitForAllSent(page)
   }
-  const { blinkMs, counterMs } = await page.evaluate(() => window.shutterTimes)
+  const { inputDelayMs, blinkMs, counterMs } = await page.evaluate(() => window.shutterTimes)
 
   return [
     { name: `Tap to viewfinder blink, median of ${SHOT_COUNT}`, value: getMedian(blinkMs), unit: 'ms', limit: 100 },
+    // Without a GPU, the viewfinder's software rendering blocks the main thread and delays input.
+    { name: '  of which input delay', value: getMedian(inputDelayMs), unit: 'ms' },
     { name: 'Tap to stored shot and counter, median', value: getMedian(counterMs), unit: 'ms' }
   ]
 }
@@ -58,7 +64,8 @@ export async function measurePhotoSize (environment) {
     await waitForAllSent(page)
     await page.close()
   }
-  const { rows } = await environment.server.database.query('SELECT bytes FROM photos')
+  const { rows } = await environment.server.database.query('SELECT bytes, width FROM photos')
+  assert.deepEqual(new Set(rows.map(row => row.width)), new Set([FULL_CAMERA_SIZE.width]))
   const sizesKb = rows.map(row => row.bytes / BYTES_PER_KB)
 
   return [

@@ -3,7 +3,8 @@ import { test } from 'node:test'
 import sharp from 'sharp'
 
 import {
-  getShotsLeft, getShutter, takeShot, waitForAllSent, waitForHeading, waitForShotsLeft, waitForShutter
+  getShotsLeft, getShutter, openRoll, takeShot, waitForAllSent, waitForHeading, waitForShotsLeft,
+  waitForShutter
 } from './support/guest-driver.js'
 import { openGuestCamera } from './support/guest-fixture.js'
 import { getMeanColor } from './support/pixels.js'
@@ -158,6 +159,16 @@ test('lights the torch of a back camera that has one', async t => {
   await page.getByRole('button', { name: 'Flash' }).click()
 
   assert.equal(await page.evaluate(() => window.scriptedCamera.isTorchOn), true)
+})
+
+test('puts the torch out while the guest looks at My roll', async t => {
+  const { page } = await openScriptedCamera(t)
+  await page.getByRole('button', { name: 'Flash' }).click()
+
+  await openRoll(page)
+  await waitForHeading(page, 'My roll')
+
+  assert.equal(await page.evaluate(() => window.scriptedCamera.isTorchOn), false)
 })
 
 test('lights the screen for a selfie with flash', async t => {

@@ -7,6 +7,7 @@ import {
   waitForSharpAlbum, waitForShotsLeft, waitForShutter
 } from './support/guest-driver.js'
 import { openGuestBrowser, openLiveEvent, openRevealedEvent } from './support/guest-scenes.js'
+import { setPageHidden } from './support/scripted-camera.js'
 
 const DELAYED = { reveal_mode: 'delayed', reveal_delay_hours: 2 }
 
@@ -22,13 +23,6 @@ function recordRevealDelays () {
 }
 
 const getRevealDelays = page => page.evaluate(() => Object.values(window.revealDelaysMs))
-
-function setPageHidden (page, isHidden) {
-  return page.evaluate(hidden => {
-    Object.defineProperty(document, 'hidden', { value: hidden, configurable: true })
-    document.dispatchEvent(new Event('visibilitychange'))
-  }, isHidden)
-}
 
 // Runs `change` while the page is hidden and has no network, as in a locked phone.
 async function changeWhileAsleep (page, change) {

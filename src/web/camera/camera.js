@@ -46,6 +46,7 @@ export function createCamera ({ telemetry }) {
   let watchdog
   let ticksWithoutFrame = 0
   let restartCount = 0
+  let isAttached = false
 
   const getStatus = () => store.getSnapshot().status
   const getRenderSettings = () => ({ look, isMirrored: store.getSnapshot().isSelfie })
@@ -140,7 +141,20 @@ export function createCamera ({ telemetry }) {
     const { isSelfie, isFlashOn } = store.getSnapshot()
     const hasTorch = source.hasTorch()
     store.update({ hasFlash: isSelfie || hasTorch })
-    if (hasTorch) source.setTorch(isFlashOn && !isSelfie).catch(() => store.update({ isFlashOn: false }))
+    const isTorchOn = isFlashOn && !isSelfie && isAttached
+    if (hasTorch) source.setTorch(isTorchOn).catch(() => store.update({ isFlashOn: false }))
+  }
+
+  // The stream outlives the viewfinder, but the torch goes out while the guest is on another page.
+  function attach (element) {
+    const detachViewfinder = viewfinder.attach(element)
+    isAttached = true
+    applyFlash()
+    return () => {
+      detachViewfinder()
+      isAttached = false
+      applyFlash()
+    }
   }
 
   function waitUntilStarted () {
@@ -189,7 +203,7 @@ export function createCamera ({ telemetry }) {
   return {
     subscribe: store.subscribe,
     getSnapshot: store.getSnapshot,
-    attach: viewfinder.attach,
+    attach,
     start,
 
     stop () {

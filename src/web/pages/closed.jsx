@@ -1,6 +1,7 @@
 // The pages of someone who cannot join.
 import { mdiAccountGroupOutline, mdiAccountOffOutline, mdiFlagCheckered } from '@mdi/js'
 
+import { CLOSED_EVENT_TEXTS } from '#shared/guest/wording.js'
 import { getErrorMessage } from '#shared/messages.js'
 import { ConnectionBanner } from '#web/components/layout/connection-banner.jsx'
 import { MessagePage } from '#web/components/layout/message-page.jsx'
@@ -8,40 +9,37 @@ import { RecoveryHint } from '#web/components/recovery/recovery-hint.jsx'
 import { RefusedShots } from '#web/components/roll/refused-shots.jsx'
 import { useSessionSnapshot } from '#web/hooks/use-services.js'
 
-function ClosedPage ({ icon, errorCode, text, children }) {
+function ClosedPage ({ icon, errorCode, children }) {
   const { event } = useSessionSnapshot()
   const title = getErrorMessage(errorCode)
 
   return (
     <MessagePage icon={icon} label={event?.name} title={title} banner={<ConnectionBanner />}>
-      <p class='secondary'>{text}</p>
+      <p class='secondary'>{CLOSED_EVENT_TEXTS[errorCode]}</p>
       {children}
     </MessagePage>
   )
 }
 
 export function FullPage () {
-  const text = 'Every camera is taken. Ask the host to make room, and keep this page open.'
   return (
-    <ClosedPage icon={mdiAccountGroupOutline} errorCode='event_full' text={text}>
+    <ClosedPage icon={mdiAccountGroupOutline} errorCode='event_full'>
       <RecoveryHint />
     </ClosedPage>
   )
 }
 
 export function EndedPage () {
-  const text = 'The cameras are put away. The album is for the guests who joined.'
   return (
-    <ClosedPage icon={mdiFlagCheckered} errorCode='event_ended' text={text}>
+    <ClosedPage icon={mdiFlagCheckered} errorCode='event_ended'>
       <RecoveryHint />
     </ClosedPage>
   )
 }
 
 export function RemovedPage () {
-  const text = 'Your photos are no longer in the album. If that’s a mistake, talk to the host.'
   return (
-    <ClosedPage icon={mdiAccountOffOutline} errorCode='guest_removed' text={text}>
+    <ClosedPage icon={mdiAccountOffOutline} errorCode='guest_removed'>
       <RefusedShots />
     </ClosedPage>
   )

@@ -2,7 +2,7 @@ import './join.css'
 import { mdiCameraOutline, mdiLockOutline } from '@mdi/js'
 import { useRef, useState } from 'preact/hooks'
 
-import { getErrorMessage } from '#shared/messages.js'
+import { describeNameError, HOST_ONLY_NOTICE } from '#shared/guest/wording.js'
 import { MAX_GUEST_NAME_LENGTH, validateName } from '#shared/names.js'
 import { CameraHelp } from '#web/components/camera/camera-help.jsx'
 import { Button } from '#web/components/common/button.jsx'
@@ -24,8 +24,8 @@ const BUTTON_LABELS = { idle: 'Pick up the camera', camera: 'Opening the cameraâ
 
 function getNameError ({ name, hasSubmitted }) {
   const code = validateName(name, MAX_GUEST_NAME_LENGTH)
-  if (code === 'name_too_long') return `${getErrorMessage(code)} Use up to ${MAX_GUEST_NAME_LENGTH} characters.`
-  return code && hasSubmitted ? getErrorMessage(code) : null
+  const isShown = code === 'name_too_long' || (code && hasSubmitted)
+  return isShown ? describeNameError(code) : null
 }
 
 export function JoinPage () {
@@ -58,9 +58,7 @@ export function JoinPage () {
     <Page class='join' banner={<ConnectionBanner />} footer={footer}>
       <PageHeading label='Youâ€™re invited to shoot' title={event.name} />
       <RollSummary event={event} />
-      {event.visibility === 'host_only' && (
-        <Notice icon={mdiLockOutline}>Only the host will see the photos, including yours.</Notice>
-      )}
+      {event.visibility === 'host_only' && <Notice icon={mdiLockOutline}>{HOST_ONLY_NOTICE}</Notice>}
       <LookPicker />
       <form id={FORM_ID} noValidate onSubmit={handleSubmit}>
         <TextField

@@ -1,5 +1,6 @@
 import { mdiArrowLeft, mdiCalendarPlusOutline, mdiLockOutline } from '@mdi/js'
 
+import { HOST_ONLY_NOTICE } from '#shared/guest/wording.js'
 import { formatDateTime } from '#shared/time-format.js'
 import { Action, ActionRow } from '#web/components/common/action-row.jsx'
 import { IconButton } from '#web/components/common/button.jsx'
@@ -39,7 +40,7 @@ export function RollPage () {
         time={event.reveal_at}
         caption={formatDateTime(event.reveal_at)}
       />
-      {isHostOnly && <Notice icon={mdiLockOutline}>Only the host will see these photos.</Notice>}
+      {isHostOnly && <Notice icon={mdiLockOutline}>{HOST_ONLY_NOTICE}</Notice>}
       <ActionRow>
         {!isHostOnly && (
           <Action icon={mdiCalendarPlusOutline} href={`/invitations/${event.join_code}/reveal.ics`} target='_blank'>

@@ -1,16 +1,9 @@
 import './finished-roll.css'
+import { describeFinishedRoll } from '#shared/guest/wording.js'
 import { getErrorMessage } from '#shared/messages.js'
-import { formatDateTimePhrase } from '#shared/time-format.js'
 import { Button } from '#web/components/common/button.jsx'
 import { BlurredImage, getBlurredUrl } from '#web/components/roll/blurred-image.jsx'
 import { useServices, useSessionSnapshot } from '#web/hooks/use-services.js'
-
-function describeFinishedRoll ({ event, pendingCount, albumAccess }, now) {
-  const progress = `All ${event.shots_per_guest} shots are ${pendingCount > 0 ? 'taken' : 'in'}.`
-  if (event.visibility === 'host_only') return `${progress} They go to the host.`
-  if (albumAccess === 'open') return `${progress} Go and see how they came out.`
-  return `${progress} They develop ${formatDateTimePhrase(event.reveal_at, now)}.`
-}
 
 export function FinishedRoll ({ onOpenPhotos }) {
   const { session } = useServices()

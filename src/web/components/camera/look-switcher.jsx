@@ -1,5 +1,6 @@
 import './look-switcher.css'
 import { LOOKS } from '#shared/looks/catalog.js'
+import { RadioOption } from '#web/components/common/radio-option.jsx'
 import { useServices, useSessionSnapshot } from '#web/hooks/use-services.js'
 
 export function LookSwitcher ({ isDisabled }) {
@@ -9,17 +10,16 @@ export function LookSwitcher ({ isDisabled }) {
   return (
     <div class='look-switcher' role='radiogroup' aria-label='Look'>
       {allowedLooks.map(lookId => (
-        <label key={lookId} class='look-switcher-option'>
-          <input
-            class='option-input'
-            type='radio'
-            name='look'
-            checked={lookId === look}
-            disabled={isDisabled}
-            onChange={() => session.selectLook(lookId)}
-          />
+        <RadioOption
+          key={lookId}
+          class='look-switcher-option'
+          name='look'
+          checked={lookId === look}
+          disabled={isDisabled}
+          onChange={() => session.selectLook(lookId)}
+        >
           <span class='display-label'>{LOOKS[lookId].label}</span>
-        </label>
+        </RadioOption>
       ))}
     </div>
   )

@@ -3,6 +3,7 @@ import { LOOK_IDS, LOOKS } from '#shared/looks/catalog.js'
 import bwSampleUrl from '#shared/looks/samples/sunset-bw.webp'
 import normalSampleUrl from '#shared/looks/samples/sunset-normal.webp'
 import retroSampleUrl from '#shared/looks/samples/sunset-retro.webp'
+import { RadioOption } from '#web/components/common/radio-option.jsx'
 import { useServices, useSessionSnapshot } from '#web/hooks/use-services.js'
 
 const SAMPLE_URLS = { normal: normalSampleUrl, retro: retroSampleUrl, bw: bwSampleUrl }
@@ -15,17 +16,16 @@ export function LookPicker () {
   return (
     <div class='look-picker' role='radiogroup' aria-label='Look'>
       {allowedLooks.map(lookId => (
-        <label key={lookId} class='look-picker-option'>
-          <input
-            class='option-input'
-            type='radio'
-            name='look'
-            checked={lookId === look}
-            onChange={() => session.selectLook(lookId)}
-          />
+        <RadioOption
+          key={lookId}
+          class='look-picker-option'
+          name='look'
+          checked={lookId === look}
+          onChange={() => session.selectLook(lookId)}
+        >
           <span class='look-picker-sample'><img src={SAMPLE_URLS[lookId]} alt='' /></span>
           <span class='label'>{LOOKS[lookId].label}</span>
-        </label>
+        </RadioOption>
       ))}
       {allowedLooks.length < LOOK_IDS.length && (
         <p class='hint look-picker-description'>{LOOKS[look].description}</p>
