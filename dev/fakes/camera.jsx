@@ -4,7 +4,7 @@ import { Image } from 'expo-image'
 import { useEffect, useImperativeHandle, useState } from 'react'
 
 import { createLookRenderer } from '#app/looks/look-renderer.js'
-import { createServiceError } from '#app/platform/service-error.js'
+import { createCodedError } from '#shared/coded-error.js'
 
 import { loadSampleFrame } from './sample-frames.js'
 
@@ -53,7 +53,7 @@ export function createFakeCamera ({ loadFrame = loadSampleFrame } = {}) {
     hasPermission: () => accessErrorCode !== 'camera_denied',
     async requestDevices () {
       if (!accessErrorCode) return DEVICES
-      throw createServiceError({ code: accessErrorCode, message: `Fake ${accessErrorCode}` })
+      throw createCodedError(accessErrorCode, `Fake ${accessErrorCode}`)
     },
     async openSettings () { camera.settingsOpenCount++ },
 

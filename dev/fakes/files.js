@@ -1,8 +1,10 @@
 // An in-memory file system with real downloads.
 
-import { createResponseError, createServiceError } from '#app/platform/service-error.js'
+import { createResponseError } from '#app/platform/response-error.js'
+import { createCodedError } from '#shared/coded-error.js'
 
 const DEFAULT_FREE_BYTES = 64e9
+const BLOCK_BYTES = 8192
 
 export function createFakeFiles ({ fetch = globalThis.fetch } = {}) {
   // Path to binary string, one character for each byte.
@@ -29,7 +31,7 @@ export function createFakeFiles ({ fetch = globalThis.fetch } = {}) {
       return { response, body: toBinaryString(await response.arrayBuffer()) }
     } catch (cause) {
       const code = signal?.aborted ? 'cancelled' : 'network_error'
-      throw createServiceError({ code, cause, message: `Download stopped: ${code}` })
+      throw createCodedError(code, `Download stopped: ${code}`, { cause })
     }
   }
 
@@ -63,7 +65,6 @@ export function createFakeFiles ({ fetch = globalThis.fetch } = {}) {
 }
 
 function toBinaryString (buffer) {
-  const BLOCK_BYTES = 8192
   const bytes = new Uint8Array(buffer)
   const blocks = []
   for (let offset = 0; offset < bytes.length; offset += BLOCK_BYTES) {

@@ -7,7 +7,9 @@ import { KeyboardProvider } from 'react-native-keyboard-controller'
 import { SafeAreaProvider } from 'react-native-safe-area-context'
 import { NativeRouter } from 'react-router-native'
 
-import { connectQueryManagers, createPersistOptions, createQueryClient } from '#app/api/query-client.js'
+import { connectQueryManagers, createQueryClient } from '#app/api/query-client.js'
+import { createPersistOptions } from '#app/api/query-persistence.js'
+import { useSessionRevocation } from '#app/api/session-revocation.js'
 import { SessionProvider, useSession } from '#app/api/session.jsx'
 import { HostStreamProvider } from '#app/api/stream.jsx'
 import { TelemetryProvider } from '#app/api/telemetry.jsx'
@@ -18,6 +20,7 @@ import { ErrorBoundary } from '#app/components/layout/error-boundary.jsx'
 import { ScreenStack } from '#app/components/layout/screen-stack.jsx'
 import { GuestSessionsProvider } from '#app/guest/guest-sessions-provider.jsx'
 import { useDeepLinks } from '#app/hooks/use-deep-links.js'
+import { useDownloadCleanup } from '#app/hooks/use-download-cleanup.js'
 import { useHostNotifications } from '#app/hooks/use-host-notifications.js'
 import { usePurchaseRecovery } from '#app/hooks/use-purchase-recovery.js'
 import { ServicesContext } from '#app/hooks/use-services.js'
@@ -70,6 +73,7 @@ function DataProviders ({ children }) {
 function Screens () {
   const { token } = useSession()
   useDeepLinks()
+  useSessionRevocation()
 
   // The key discards every screen of the previous session.
   return (
@@ -83,6 +87,7 @@ function Screens () {
 function HostTasks () {
   useHostNotifications()
   usePurchaseRecovery()
+  useDownloadCleanup()
   useTestShotCleanup()
   return null
 }

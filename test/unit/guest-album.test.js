@@ -4,9 +4,11 @@ import { createGuestAlbum } from '#shared/guest/album.js'
 import { MINUTE_MS } from '#shared/time-format.js'
 import { createGuestFixture } from './support/guest-fixture.js'
 
+const createPhoto = index => ({ id: `photo-${index}`, taken_at: new Date(index * 1000).toISOString() })
+
 async function createAlbumFixture ({ photoCount, outcome = 'delivered' }) {
   const fixture = await createGuestFixture({ event: { reveal_mode: 'instant' } })
-  fixture.server.otherPhotos = Array.from({ length: photoCount }, (_, index) => ({ id: `photo-${index}` }))
+  fixture.server.otherPhotos = Array.from({ length: photoCount }, (_, index) => createPhoto(index))
   fixture.network.setOutcome(outcome)
 
   async function openAlbum (session) {
@@ -28,17 +30,30 @@ test('drops a deleted photo within a second of the invalidation', async () => {
   const { clock, server, album, announceChange } = await createAlbumFixture({ photoCount: 3 })
 
   server.otherPhotos.shift()
+  server.removedCount++
   await announceChange()
   await clock.advance(1000)
 
-  assert.deepEqual(album.getSnapshot().photos, [{ id: 'photo-1' }, { id: 'photo-2' }])
+  assert.deepEqual(album.getSnapshot().photos, [createPhoto(1), createPhoto(2)])
+})
+
+test('requests one page for a new shot in an album of 9,500 photos', async () => {
+  const { clock, server, network, announceChange } = await createAlbumFixture({ photoCount: 9500 })
+  await clock.advance(20_000)
+  network.requests = []
+
+  server.otherPhotos.push(createPhoto(9500))
+  await announceChange()
+
+  assert.equal(network.requests.filter(request => request.path.includes('/photos')).length, 1)
 })
 
 test('never shrinks to a partial list while it reloads', async () => {
-  const { clock, album, announceChange } = await createAlbumFixture({ photoCount: 1200 })
+  const { clock, server, album, announceChange } = await createAlbumFixture({ photoCount: 1200 })
   const lengths = new Set()
   album.subscribe(() => lengths.add(album.getSnapshot().photos.length))
 
+  server.removedCount++
   await announceChange()
   await clock.advance(10_000)
 

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
-import { getRetryDelayMs } from '#shared/guest/retry-timer.js'
+import { getRetryDelayMs } from '#shared/retry-timer.js'
 import { HOUR_MS, MINUTE_MS } from '#shared/time-format.js'
 import { START_TIME, createGuestFixture } from './support/guest-fixture.js'
 

@@ -1,4 +1,4 @@
-import { createServiceError } from '#app/platform/service-error.js'
+import { createCodedError } from '#shared/coded-error.js'
 
 // Left free, so that a download never fills the phone to the last byte.
 const RESERVED_BYTES = 100e6
@@ -12,6 +12,6 @@ export async function assertFreeSpace ({ files, requiredBytes = 0 }) {
   const freeBytes = await files.getFreeBytes()
   if (freeBytes < requiredBytes + RESERVED_BYTES) {
     const message = `${requiredBytes + RESERVED_BYTES} bytes required, ${freeBytes} free`
-    throw createServiceError({ code: 'device_full', message })
+    throw createCodedError('device_full', message)
   }
 }

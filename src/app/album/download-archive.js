@@ -4,7 +4,7 @@
 // Two builds never share a file: its directory is named after the archive's ETag, and each range
 // is requested with If-Match.
 
-import { createServiceError } from '#app/platform/service-error.js'
+import { createCodedError } from '#shared/coded-error.js'
 
 import { assertFreeSpace, getDownloadDirectory } from './device-storage.js'
 
@@ -44,11 +44,11 @@ async function downloadRange ({ files, request, etag, start, end }) {
     .download({ ...request, headers: { Range: `bytes=${start}-${end}`, 'If-Match': etag } })
     .catch(error => {
       if (error.status !== 412 && error.code !== 'export_building') throw error
-      throw createServiceError({ code: 'export_changed', message: `ETag ${etag} is stale`, cause: error })
+      throw createCodedError('export_changed', `ETag ${etag} is stale`, { cause: error })
     })
   // A captive portal answers 200 with HTML.
   if (status !== 206) {
-    throw createServiceError({ code: 'network_error', message: `Expected status 206, got ${status}` })
+    throw createCodedError('network_error', `Expected status 206, got ${status}`)
   }
   return { etag: headers.etag, totalBytes: Number(headers['content-range'].split('/')[1]) }
 }

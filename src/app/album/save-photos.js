@@ -5,7 +5,7 @@
 
 import dayjs from 'dayjs'
 
-import { createServiceError } from '#app/platform/service-error.js'
+import { createCodedError } from '#shared/coded-error.js'
 
 import { assertFreeSpace, getDownloadDirectory } from './device-storage.js'
 
@@ -21,7 +21,7 @@ export async function downloadPhoto ({ services: { files, serverUrl }, photo, he
   // A captive portal answers 200 with HTML.
   const contentType = response.headers['content-type']
   if (contentType !== 'image/jpeg') {
-    throw createServiceError({ code: 'network_error', message: `Expected image/jpeg, got ${contentType}` })
+    throw createCodedError('network_error', `Expected image/jpeg, got ${contentType}`)
   }
   return path
 }
@@ -67,7 +67,7 @@ export async function clearSavedMarkers ({ files, photos }) {
 
 export async function assertPermission (photoLibrary) {
   if (!await photoLibrary.requestPermission()) {
-    throw createServiceError({ code: 'photo_library_denied', message: 'Photo library permission denied' })
+    throw createCodedError('photo_library_denied', 'Photo library permission denied')
   }
 }
 

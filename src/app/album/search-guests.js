@@ -1,3 +1,6 @@
+// A shorter list is read faster than it is searched.
+export const MIN_SEARCHABLE_GUEST_COUNT = 9
+
 // "zoe" finds "Zoë", and "d'arcy" finds "D’Arcy".
 function foldName (name) {
   return name.normalize('NFD').replace(/[\u0300-\u036f]/g, '').replace(/[‘’]/g, "'").trim().toLowerCase()

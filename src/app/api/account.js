@@ -2,10 +2,11 @@ import { useMutation } from '@tanstack/react-query'
 
 import { useTelemetry } from '#app/hooks/use-telemetry.js'
 
-import { useSession } from './session.jsx'
+import { queueRevocation } from './session-revocation.js'
+import { useApiClient, useSession } from './session.jsx'
 
 export function useRequestCode () {
-  const { client } = useSession()
+  const client = useApiClient()
   return useMutation({ mutationFn: email => client.post('/auth/code', { email }) })
 }
 
@@ -22,13 +23,10 @@ export function useVerifyCode () {
   })
 }
 
+/** Ends the session on the phone at once, also offline. `useSessionRevocation` tells the server. */
 export function useSignOut () {
-  const { client, endSession } = useSession()
-
-  return useMutation({
-    // The phone forgets the session at once, also when the server cannot be reached to revoke it.
-    mutationFn: () => Promise.allSettled([endSession(), client.delete('/auth/session')])
-  })
+  const { token, endSession } = useSession()
+  return useMutation({ mutationFn: () => queueRevocation(token).finally(endSession) })
 }
 
 export function useDeleteAccount () {

@@ -1,6 +1,10 @@
 import axios from 'axios'
 
-const REQUEST_TIMEOUT_MS = 15000
+const REQUEST_TIMEOUT_MS = 15_000
+
+export function getSessionHeaders (token) {
+  return token ? { Authorization: `Bearer ${token}` } : {}
+}
 
 /** Creates an axios instance for our API that sends `headers` with every request. */
 export function createApiClient ({ serverUrl, headers }) {

@@ -12,6 +12,11 @@ export function describeError (error) {
   return getErrorMessage(getErrorCode(error))
 }
 
+/** The rejection handler of a DELETE: an earlier request, whose response was lost, may have succeeded. */
+export function ignoreNotFound (error) {
+  if (getErrorCode(error) !== 'not_found') throw error
+}
+
 export function isTransientError (error) {
   return getErrorCode(error) === 'network_error' || error.response?.status >= 500
 }

@@ -1,11 +1,12 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query'
+import { randomUUID } from 'expo-crypto'
+import { useState } from 'react'
 
+import { ignoreNotFound } from './errors.js'
+import { EVENTS_KEY, getEventKey, getPhotosKey, INBOX_KEY, isEventQuery } from './query-keys.js'
 import { useApiClient } from './session.jsx'
 
 /** @typedef {import('./generated-types').components['schemas']['Event']} Event */
-
-export const EVENTS_KEY = ['events']
-export const getEventKey = eventId => ['event', eventId]
 
 /** @returns {import('@tanstack/react-query').UseQueryResult<Event[]>} */
 export function useEvents () {
@@ -30,12 +31,12 @@ export function useEvent (eventId) {
   })
 }
 
-/** Stores an event that a request returned, and refetches what depends on it. */
+/** Stores an event that a request returned. The refetch replaces any older request still in flight. */
 export function storeEvent ({ queryClient, event }) {
-  queryClient.cancelQueries({ queryKey: getEventKey(event.id) }, { revert: false })
   queryClient.setQueryData(getEventKey(event.id), event)
-  queryClient.invalidateQueries({ queryKey: EVENTS_KEY })
-  queryClient.invalidateQueries({ queryKey: ['photos', event.id] })
+  for (const queryKey of [getEventKey(event.id), EVENTS_KEY, getPhotosKey(event.id)]) {
+    queryClient.invalidateQueries({ queryKey })
+  }
 }
 
 function useEventMutation (sendRequest) {
@@ -48,8 +49,15 @@ function useEventMutation (sendRequest) {
   })
 }
 
+/** Creates at most one event for the calling component, however often a lost response is retried. */
 export function useCreateEvent () {
-  return useEventMutation((client, rules) => client.post('/events', rules))
+  const [clientId] = useState(() => randomUUID())
+
+  return useEventMutation(async (client, rules) => {
+    const response = await client.post('/events', { ...rules, client_id: clientId })
+    // 200 is the event of an earlier attempt, and the host may have changed the rules since.
+    return response.status === 200 ? client.patch(`/events/${response.data.id}`, rules) : response
+  })
 }
 
 export function useUpdateEvent (eventId) {
@@ -70,12 +78,12 @@ export function useDeleteEvent ({ eventId, onDeleted }) {
   const queryClient = useQueryClient()
 
   return useMutation({
-    mutationFn: () => client.delete(`/events/${eventId}`),
+    mutationFn: () => client.delete(`/events/${eventId}`).catch(ignoreNotFound),
     onSuccess: () => {
       onDeleted()
       queryClient.setQueryData(EVENTS_KEY, events => events?.filter(event => event.id !== eventId))
-      queryClient.removeQueries({ predicate: query => query.queryKey[1] === eventId })
-      queryClient.invalidateQueries({ queryKey: ['inbox'] })
+      queryClient.removeQueries({ predicate: query => isEventQuery({ query, eventId }) })
+      queryClient.invalidateQueries({ queryKey: INBOX_KEY })
     }
   })
 }

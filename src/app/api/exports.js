@@ -1,12 +1,11 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query'
 
+import { getExportKey } from './query-keys.js'
 import { useApiClient } from './session.jsx'
 
 /** @typedef {import('./generated-types').components['schemas']['Export']} Export */
 
 const BUILD_POLL_INTERVAL_MS = 1000
-
-const getExportKey = eventId => ['export', eventId]
 
 export function isExportBuilding (albumExport) {
   return albumExport?.status === 'queued' || albumExport?.status === 'building'

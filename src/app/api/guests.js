@@ -1,11 +1,10 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query'
 
-import { EVENTS_KEY, getEventKey } from './events.js'
+import { removeCachedPhotos } from './photos.js'
+import { getGuestsKey } from './query-keys.js'
 import { useApiClient } from './session.jsx'
 
 /** @typedef {import('./generated-types').components['schemas']['HostGuest']} Guest */
-
-export const getGuestsKey = eventId => ['guests', eventId]
 
 /** @returns {import('@tanstack/react-query').UseQueryResult<Guest[]>} */
 export function useGuests (eventId) {
@@ -17,17 +16,15 @@ export function useGuests (eventId) {
   })
 }
 
+/** The mutation takes a guest id. */
 export function useRemoveGuest (eventId) {
   const client = useApiClient()
   const queryClient = useQueryClient()
 
   return useMutation({
     mutationFn: guestId => client.delete(`/events/${eventId}/guests/${guestId}`),
-    onSuccess: () => {
-      for (const queryKey of [getGuestsKey(eventId), getEventKey(eventId), EVENTS_KEY, ['photos', eventId]]) {
-        queryClient.invalidateQueries({ queryKey })
-      }
-    }
+    onSuccess: (_response, guestId) =>
+      removeCachedPhotos({ queryClient, eventId, isRemoved: photo => photo.guest_id === guestId })
   })
 }
 

@@ -1,10 +1,9 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query'
 
+import { INBOX_KEY } from './query-keys.js'
 import { useApiClient } from './session.jsx'
 
 /** @typedef {import('./generated-types').components['schemas']['InboxItem']} InboxItem */
-
-export const INBOX_KEY = ['inbox']
 
 /** @returns {import('@tanstack/react-query').UseQueryResult<InboxItem[]>} */
 export function useInbox () {

@@ -3,8 +3,9 @@ import { useIsMutating, useMutation, useQuery, useQueryClient } from '@tanstack/
 import { useServices } from '#app/hooks/use-services.js'
 import { useTelemetry } from '#app/hooks/use-telemetry.js'
 
-import { getEventKey, storeEvent } from './events.js'
+import { storeEvent } from './events.js'
 import { createPurchaseFlow } from './purchase-flow.js'
+import { getEventKey, INBOX_KEY } from './query-keys.js'
 import { useApiClient } from './session.jsx'
 
 /** @typedef {import('./generated-types').components['schemas']['Offer']} Offer */
@@ -68,7 +69,7 @@ export function usePurchaseFlow () {
     client,
     onEventUpgraded (event) {
       storeEvent({ queryClient, event })
-      queryClient.invalidateQueries({ queryKey: ['inbox'] })
+      queryClient.invalidateQueries({ queryKey: INBOX_KEY })
     },
     onEventOutdated: eventId =>
       queryClient.invalidateQueries({ queryKey: getEventKey(eventId) }, { throwOnError: true }),

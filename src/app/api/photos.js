@@ -1,19 +1,15 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query'
 
-import { isAlbumComplete, removePhoto, syncPhotoPages } from '#app/album/sync-photo-pages.js'
+import { removePhotos, summarizeAlbum, syncAlbum } from '#shared/album-sync.js'
 
-import { getErrorCode } from './errors.js'
-import { EVENTS_KEY, getEventKey } from './events.js'
-import { getGuestsKey } from './guests.js'
-import { INBOX_KEY } from './inbox.js'
+import { ignoreNotFound } from './errors.js'
+import { EVENTS_KEY, getEventKey, getGuestsKey, getPhotosKey, INBOX_KEY } from './query-keys.js'
 import { useApiClient } from './session.jsx'
 
 /** @typedef {import('./generated-types').components['schemas']['Photo']} Photo */
 /** @typedef {{ photos: Photo[], totalCount: number, isComplete: boolean }} Album */
 
 const PAGE_SIZE = 500
-
-const getPhotosKey = eventId => ['photos', eventId]
 
 /**
  * An event's photos, or one guest's, in album order. The data grows as its pages arrive.
@@ -25,43 +21,37 @@ export function usePhotos ({ eventId, guestId }) {
 
   return useQuery({
     queryKey: [...getPhotosKey(eventId), guestId ?? 'all'],
-    queryFn: ({ queryKey, signal }) => syncPhotoPages({
+    queryFn: ({ queryKey, signal }) => syncAlbum({
       cached: queryClient.getQueryData(queryKey),
-      now: Date.now(),
       async fetchPage (cursor) {
         const params = { cursor, limit: PAGE_SIZE, guest_id: guestId }
         return (await client.get(`/events/${eventId}/photos`, { params, signal })).data
       },
       onProgress: album => queryClient.setQueryData(queryKey, album)
     }),
-    select: selectAlbum
+    select: summarizeAlbum
   })
 }
 
-function selectAlbum (album) {
-  const photos = album.pages.flatMap(page => page.photos)
-  const isComplete = isAlbumComplete(album)
-  const totalCount = isComplete ? photos.length : Math.max(photos.length, album.pages.at(-1).total_count)
-  return { photos, totalCount, isComplete }
+/** Drops photos that the server has removed from the cache, and refetches what counted or showed them. */
+export async function removeCachedPhotos ({ queryClient, eventId, isRemoved }) {
+  const photosKey = getPhotosKey(eventId)
+  // A sync in flight started from pages that still hold the photos.
+  await queryClient.cancelQueries({ queryKey: photosKey })
+  queryClient.setQueriesData({ queryKey: photosKey }, album => album && removePhotos({ album, isRemoved }))
+
+  const staleKeys = [photosKey, getGuestsKey(eventId), getEventKey(eventId), EVENTS_KEY, INBOX_KEY]
+  for (const queryKey of staleKeys) queryClient.invalidateQueries({ queryKey })
 }
 
 /** The mutation takes a photo id. */
 export function useDeletePhoto (eventId) {
   const client = useApiClient()
   const queryClient = useQueryClient()
-  const photosKey = getPhotosKey(eventId)
 
   return useMutation({
-    mutationFn: photoId => client.delete(`/photos/${photoId}`).catch(error => {
-      const isAlreadyDeleted = getErrorCode(error) === 'not_found'
-      if (!isAlreadyDeleted) throw error
-    }),
-    async onSuccess (response, photoId) {
-      // A sync in flight started from pages that still hold the photo.
-      await queryClient.cancelQueries({ queryKey: photosKey })
-      queryClient.setQueriesData({ queryKey: photosKey }, album => album && removePhoto({ album, photoId }))
-      const staleKeys = [photosKey, getGuestsKey(eventId), getEventKey(eventId), EVENTS_KEY, INBOX_KEY]
-      for (const queryKey of staleKeys) queryClient.invalidateQueries({ queryKey })
-    }
+    mutationFn: photoId => client.delete(`/photos/${photoId}`).catch(ignoreNotFound),
+    onSuccess: (_response, photoId) =>
+      removeCachedPhotos({ queryClient, eventId, isRemoved: photo => photo.id === photoId })
   })
 }

@@ -1,12 +1,13 @@
-import AsyncStorage from '@react-native-async-storage/async-storage'
 import NetInfo from '@react-native-community/netinfo'
-import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister'
 import { focusManager, onlineManager, QueryClient } from '@tanstack/react-query'
 import { AppState } from 'react-native'
 
+import { DAY_MS } from '#shared/time-format.js'
+
 import { isTransientError } from './errors.js'
 
-const CACHE_MAX_AGE_MS = 14 * 24 * 60 * 60 * 1000
+export const CACHE_MAX_AGE_MS = 14 * DAY_MS
+
 const MAX_RETRY_COUNT = 2
 
 export function createQueryClient () {
@@ -22,27 +23,6 @@ export function createQueryClient () {
       mutations: { networkMode: 'always', gcTime: 0 }
     }
   })
-}
-
-export function createPersistOptions () {
-  return {
-    persister: createAsyncStoragePersister({ storage: AsyncStorage, key: 'query-cache' }),
-    maxAge: CACHE_MAX_AGE_MS,
-    dehydrateOptions: { shouldDehydrateQuery: shouldPersistQuery, serializeData: keepFirstPage }
-  }
-}
-
-// Data whose last refetch failed is kept too: it is what an offline start shows. Each launch
-// restarts gcTime, so old data is dropped here.
-function shouldPersistQuery ({ state, meta }) {
-  const isRecent = Date.now() - state.dataUpdatedAt < CACHE_MAX_AGE_MS
-  return state.data !== undefined && isRecent && meta?.persist !== false
-}
-
-// Android cannot read back an AsyncStorage value above 2 MB, and a large album exceeds that.
-function keepFirstPage (data) {
-  if (!data?.pages) return data
-  return { ...data, pages: data.pages.slice(0, 1), pageParams: data.pageParams?.slice(0, 1) }
 }
 
 /** React Query listens to browser events by default; a phone has AppState and NetInfo. */

@@ -1,16 +1,63 @@
 // The host's session, and the API client that carries it.
 import { useQueryClient } from '@tanstack/react-query'
 import { Image } from 'expo-image'
-import { createContext, useContext, useEffect, useEffectEvent, useMemo, useState } from 'react'
+import { createContext, useContext, useEffect, useMemo, useState } from 'react'
 
 import { showInfo } from '#app/components/common/flash-messages.jsx'
+import { useListener } from '#app/hooks/use-listener.js'
 import { useServices } from '#app/hooks/use-services.js'
 import { createServerClock } from '#shared/clock.js'
 
-import { createApiClient } from './client.js'
+import { createApiClient, getSessionHeaders } from './client.js'
 import { deleteSession, readSession, writeSession } from './session-storage.js'
 
 const SessionContext = createContext(null)
+
+function createSessionValue ({ session, setSession, serverUrl, queryClient, persister }) {
+  const { token, host } = session ?? {}
+  const headers = getSessionHeaders(token)
+  const client = createApiClient({ serverUrl, headers })
+  const clock = createServerClock()
+  const signOutListeners = new Set()
+  let isActive = Boolean(session)
+
+  async function startSession (newSession) {
+    await writeSession(newSession)
+    queryClient.clear()
+    setSession(newSession)
+  }
+
+  async function endSession () {
+    if (!isActive) return
+    isActive = false
+    signOutListeners.forEach(listener => listener())
+    setSession(null)
+    queryClient.clear()
+    await Promise.all([
+      deleteSession(),
+      persister.removeClient(),
+      Image.clearMemoryCache(),
+      Image.clearDiskCache()
+    ])
+  }
+
+  function synchronizeClock (response) {
+    const serverTime = response.data?.server_time ?? response.data?.events?.[0]?.server_time
+    if (serverTime) clock.synchronize(serverTime)
+    return response
+  }
+
+  async function handleRequestError (error) {
+    if (isActive && error.response?.status === 401) {
+      showInfo('You were signed out. Sign in again to see your events.')
+      await endSession()
+    }
+    throw error
+  }
+
+  client.interceptors.response.use(synchronizeClock, handleRequestError)
+  return { token, host, headers, client, clock, signOutListeners, startSession, endSession }
+}
 
 export function SessionProvider ({ persister, children }) {
   const { serverUrl } = useServices()
@@ -22,51 +69,10 @@ export function SessionProvider ({ persister, children }) {
     readSession().then(setSession, () => setSession(null))
   }, [])
 
-  const value = useMemo(() => {
-    const headers = session ? { Authorization: `Bearer ${session.token}` } : {}
-    const client = createApiClient({ serverUrl, headers })
-    const clock = createServerClock()
-    const signOutListeners = new Set()
-    let isActive = Boolean(session)
-
-    async function startSession (newSession) {
-      await writeSession(newSession)
-      queryClient.clear()
-      setSession(newSession)
-    }
-
-    async function endSession () {
-      if (!isActive) return
-      isActive = false
-      signOutListeners.forEach(listener => listener())
-      setSession(null)
-      queryClient.clear()
-      await Promise.all([
-        deleteSession(),
-        persister.removeClient(),
-        Image.clearMemoryCache(),
-        Image.clearDiskCache()
-      ])
-    }
-
-    client.interceptors.response.use(
-      response => {
-        const serverTime = response.data?.server_time ?? response.data?.events?.[0]?.server_time
-        if (serverTime) clock.synchronize(serverTime)
-        return response
-      },
-      async error => {
-        if (isActive && error.response?.status === 401) {
-          showInfo('You were signed out. Sign in again to see your events.')
-          await endSession()
-        }
-        throw error
-      }
-    )
-
-    const { token, host } = session ?? {}
-    return { token, host, headers, client, clock, signOutListeners, startSession, endSession }
-  }, [session, serverUrl, queryClient, persister])
+  const value = useMemo(
+    () => createSessionValue({ session, setSession, serverUrl, queryClient, persister }),
+    [session, serverUrl, queryClient, persister]
+  )
 
   return session !== undefined && <SessionContext value={value}>{children}</SessionContext>
 }
@@ -81,12 +87,5 @@ export function useApiClient () {
 
 /** Calls `listener` when the session ends, by sign-out, account deletion or a 401. */
 export function useSignOutListener (listener) {
-  const { signOutListeners } = useSession()
-  const handleSignOut = useEffectEvent(listener)
-
-  useEffect(() => {
-    const notify = () => handleSignOut()
-    signOutListeners.add(notify)
-    return () => signOutListeners.delete(notify)
-  }, [signOutListeners])
+  useListener(useSession().signOutListeners, listener)
 }

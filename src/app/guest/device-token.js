@@ -1,11 +1,13 @@
 import AsyncStorage from '@react-native-async-storage/async-storage'
-import { getRandomBytes } from 'expo-crypto'
+import { getRandomValues } from 'expo-crypto'
 
 const STORAGE_KEY = 'device-token'
 const TOKEN_BYTE_COUNT = 32
 
 function generateToken () {
-  const base64 = btoa(String.fromCharCode(...getRandomBytes(TOKEN_BYTE_COUNT)))
+  // Unlike getRandomBytes, this never falls back to Math.random in a debug build.
+  const bytes = getRandomValues(new Uint8Array(TOKEN_BYTE_COUNT))
+  const base64 = btoa(String.fromCharCode(...bytes))
   return base64.replaceAll('+', '-').replaceAll('/', '_').replaceAll('=', '')
 }
 

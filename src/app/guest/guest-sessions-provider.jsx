@@ -21,7 +21,9 @@ export function GuestSessionsProvider ({ children }) {
     sessions.start()
     return sessions.stop
   }, [sessions])
-  useEffect(() => onlineManager.subscribe(isOnline => isOnline && sessions.wake()), [sessions])
+  useEffect(() => onlineManager.subscribe(isOnline => {
+    if (isOnline) sessions.wake()
+  }), [sessions])
   useEffect(() => sessions.setAppActive(isAppActive), [sessions, isAppActive])
   useLiveActivity({ status, joinedEvents, isAppActive })
 
@@ -34,6 +36,9 @@ function useSessionsField (name) {
 }
 
 export const useJoinedEvents = () => useSessionsField('joinedEvents')
+
+/** Returns `removeJoinedEvent(joinCode)`, for a joined event whose `canRemove` is true. */
+export const useRemoveJoinedEvent = () => useContext(GuestSessionsContext).remove
 
 /** The headers of a guest's image requests. They keep their identity. */
 export const useDeviceHeaders = () => useSessionsField('headers')

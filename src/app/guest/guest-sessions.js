@@ -12,15 +12,25 @@ import { createGuestTransport } from './guest-transport.js'
 
 const JOIN_CODES_KEY = 'joined-event-codes'
 
+const CLOSED_SCREENS = ['removed', 'not_found']
+const PAST_EVENT_SCREENS = ['roll', 'album', 'private', ...CLOSED_SCREENS]
+
+function hasUnsentShots ({ pendingCount, refusedTiles }) {
+  return pendingCount > 0 || refusedTiles.length > 0
+}
+
 function isSessionRetained (session) {
-  const { screen, guest, rollTiles } = session.getSnapshot()
-  if (screen === 'removed' || screen === 'not_found') return rollTiles.length > 0
-  return guest !== null
+  const snapshot = session.getSnapshot()
+  return hasUnsentShots(snapshot) || (snapshot.guest !== null && !CLOSED_SCREENS.includes(snapshot.screen))
+}
+
+function isRemovable (snapshot) {
+  return PAST_EVENT_SCREENS.includes(snapshot.screen) && !hasUnsentShots(snapshot)
 }
 
 /**
  * The snapshot has `status` ('loading', 'ready' or 'error'), the device's request `headers`, and
- * `joinedEvents`: `{ joinCode, snapshot }` for each joined event, the last one opened first.
+ * `joinedEvents`: `{ joinCode, snapshot, canRemove }` for each, the last one opened first.
  */
 export function createGuestSessions ({ serverUrl, files, telemetry }) {
   const store = createStore({ status: 'loading', headers: null, joinedEvents: [] })
@@ -31,8 +41,12 @@ export function createGuestSessions ({ serverUrl, files, telemetry }) {
   let isAppActive = true
   let currentLoad = null
 
+  function getJoinedEvent (joinCode) {
+    const snapshot = sessions.get(joinCode).getSnapshot()
+    return { joinCode, snapshot, canRemove: isRemovable(snapshot) }
+  }
+
   function publish () {
-    const getJoinedEvent = joinCode => ({ joinCode, snapshot: sessions.get(joinCode).getSnapshot() })
     store.update({ joinedEvents: joinCodes.map(getJoinedEvent) })
   }
 
@@ -43,7 +57,7 @@ export function createGuestSessions ({ serverUrl, files, telemetry }) {
     publish()
   }
 
-  const excludeJoinCode = joinCode => joinCodes.filter(code => code !== joinCode)
+  const getOtherJoinCodes = joinCode => joinCodes.filter(code => code !== joinCode)
 
   function startSession (joinCode) {
     const storage = createGuestStorage({ joinCode, files })
@@ -52,13 +66,20 @@ export function createGuestSessions ({ serverUrl, files, telemetry }) {
     })
     sessions.set(joinCode, session)
     session.subscribe(() => {
-      if (joinCodes.includes(joinCode)) publish()
-      else if (sessions.get(joinCode) === session && isSessionRetained(session)) {
+      if (joinCodes.includes(joinCode)) {
+        publish()
+      } else if (sessions.get(joinCode) === session && isSessionRetained(session)) {
         saveJoinCodes([joinCode, ...joinCodes])
       }
     })
     updateVisibility()
     session.start()
+  }
+
+  function discardSession (joinCode) {
+    sessions.get(joinCode)?.stop()
+    sessions.delete(joinCode)
+    if (joinCodes.includes(joinCode)) saveJoinCodes(getOtherJoinCodes(joinCode))
   }
 
   function updateVisibility () {
@@ -124,7 +145,7 @@ export function createGuestSessions ({ serverUrl, files, telemetry }) {
       openPageCodes.push(joinCode)
       if (sessions.has(joinCode)) updateVisibility()
       else startSession(joinCode)
-      if (joinCodes.includes(joinCode)) saveJoinCodes([joinCode, ...excludeJoinCode(joinCode)])
+      if (joinCodes.includes(joinCode)) saveJoinCodes([joinCode, ...getOtherJoinCodes(joinCode)])
       const session = sessions.get(joinCode)
 
       function close () {
@@ -132,12 +153,17 @@ export function createGuestSessions ({ serverUrl, files, telemetry }) {
         updateVisibility()
         const isLoadingCache = joinCodes.includes(joinCode) && !session.getSnapshot().event
         if (openPageCodes.includes(joinCode) || isLoadingCache || isSessionRetained(session)) return
-        session.stop()
-        sessions.delete(joinCode)
-        if (joinCodes.includes(joinCode)) saveJoinCodes(excludeJoinCode(joinCode))
+        discardSession(joinCode)
       }
 
       return { session, close }
+    },
+
+    /** Forgets a past event on this phone. The device token stays, so its link restores the roll. */
+    async remove (joinCode) {
+      if (!getJoinedEvent(joinCode).canRemove) throw new Error('the event is live or has unsent shots')
+      await createGuestStorage({ joinCode, files }).clear()
+      discardSession(joinCode)
     }
   }
 }

@@ -1,20 +1,27 @@
 // The guest session's storage: records in AsyncStorage, images (base64 JPEG) in files.
 import AsyncStorage from '@react-native-async-storage/async-storage'
 
+async function listKeys (prefix) {
+  return (await AsyncStorage.getAllKeys()).filter(key => key.startsWith(prefix))
+}
+
 export function createGuestStorage ({ joinCode, files }) {
-  const valuePrefix = `guest:${joinCode}:value:`
-  const shotPrefix = `guest:${joinCode}:shot:`
-  const getImagePath = clientId => `${files.documentDirectory}/shots/${joinCode}/${clientId}.jpg`
+  const eventPrefix = `guest:${joinCode}:`
+  const valuePrefix = `${eventPrefix}value:`
+  const shotPrefix = `${eventPrefix}shot:`
+  const imageDirectory = `${files.documentDirectory}/shots/${joinCode}`
+  const getImagePath = clientId => `${imageDirectory}/${clientId}.jpg`
+
+  async function listShots () {
+    const entries = await AsyncStorage.multiGet(await listKeys(shotPrefix))
+    return entries.map(([, json]) => JSON.parse(json))
+  }
 
   return {
     readValue: async key => JSON.parse(await AsyncStorage.getItem(valuePrefix + key)),
     writeValue: (key, value) => AsyncStorage.setItem(valuePrefix + key, JSON.stringify(value)),
 
-    async listShots () {
-      const keys = (await AsyncStorage.getAllKeys()).filter(key => key.startsWith(shotPrefix))
-      const entries = await AsyncStorage.multiGet(keys)
-      return entries.map(([, json]) => JSON.parse(json))
-    },
+    listShots,
     writeShot: shot => AsyncStorage.setItem(shotPrefix + shot.clientId, JSON.stringify(shot)),
 
     // Null refuses the shot for good, so only a missing file gives it; a failed read rejects.
@@ -23,6 +30,14 @@ export function createGuestStorage ({ joinCode, files }) {
       return await files.getFileSize(path) > 0 ? files.readBase64(path) : null
     },
     writeImage: (clientId, base64) => files.writeBase64({ path: getImagePath(clientId), base64 }),
-    deleteImage: clientId => files.deleteFile(getImagePath(clientId))
+    deleteImage: clientId => files.deleteFile(getImagePath(clientId)),
+
+    // Checks storage itself: a session whose read failed does not know of every unsent shot.
+    async clear () {
+      const unsentCount = (await listShots()).filter(shot => shot.status !== 'sent').length
+      if (unsentCount > 0) throw new Error(`cannot clear the storage of ${unsentCount} unsent shots`)
+      await AsyncStorage.multiRemove(await listKeys(eventPrefix))
+      await files.deleteFile(imageDirectory)
+    }
   }
 }

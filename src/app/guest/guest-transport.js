@@ -1,9 +1,6 @@
 // The guest's requests and event stream. They carry the device token, never the host's session.
-import EventSource from 'react-native-sse'
-
 import { createApiClient } from '#app/api/client.js'
-
-const STREAM_REOPEN_DELAY_MS = 1000
+import { createStreamOpener } from '#app/api/event-source.js'
 
 function decodeBase64 (base64) {
   const characters = atob(base64)
@@ -30,27 +27,5 @@ export function createGuestTransport ({ serverUrl, headers }) {
     }
   }
 
-  // The library has no event for a stream that the server ends; it can only open it again.
-  function openStream ({ path, onEvent, onError }) {
-    let hasOpened = false
-    const source = new EventSource(serverUrl + path, {
-      headers,
-      timeoutBeforeConnection: 0,
-      pollingInterval: STREAM_REOPEN_DELAY_MS,
-      lineEndingCharacter: '\n'
-    })
-    source.addEventListener('open', () => {
-      if (hasOpened) onError()
-      hasOpened = true
-    })
-    source.addEventListener('error', onError)
-    for (const name of ['ping', 'invalidate']) source.addEventListener(name, () => onEvent(name))
-
-    return () => {
-      source.removeAllEventListeners()
-      source.close()
-    }
-  }
-
-  return { request, openStream }
+  return { request, openStream: createStreamOpener({ serverUrl, headers }) }
 }

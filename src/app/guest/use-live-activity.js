@@ -12,7 +12,8 @@ const isShooting = ({ snapshot }) => snapshot.screen === 'camera' && snapshot.sh
 export function useLiveActivity ({ status, joinedEvents, isAppActive }) {
   const { liveActivity, serverUrl } = useServices()
   const isLoaded = status === 'ready' && joinedEvents.every(({ snapshot }) => snapshot.screen !== 'loading')
-  const { joinCode, snapshot } = (isLoaded && joinedEvents.find(isShooting)) || {}
+  const activeEvent = isLoaded ? joinedEvents.find(isShooting) : undefined
+  const { joinCode, snapshot } = activeEvent ?? {}
   const { name: eventName, shots_per_guest: shotsPerGuest, ends_at: endsAt } = snapshot?.event ?? {}
   const shotsLeft = snapshot?.shotsLeft
   const getShotsLeft = useEffectEvent(() => shotsLeft)

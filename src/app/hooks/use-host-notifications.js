@@ -4,7 +4,6 @@
 import { useEffect, useEffectEvent, useMemo, useState } from 'react'
 import { useLocation, useMatch, useNavigate } from 'react-router-native'
 
-import { getDownloadDirectory } from '#app/album/device-storage.js'
 import { useEvents } from '#app/api/events.js'
 import { usePushRegistration } from '#app/api/push-token.js'
 import { useSession, useSignOutListener } from '#app/api/session.jsx'
@@ -18,13 +17,14 @@ import { useTelemetry } from './use-telemetry.js'
 const MAX_SCHEDULED_COUNT = 60
 
 export function useHostNotifications () {
-  const { notifications, files } = useServices()
+  const { notifications } = useServices()
   const telemetry = useTelemetry()
   const { data: events } = useEvents()
   const reportError = error => telemetry.reportError('uncaught_error', error)
+  const isPermitted = usePermission({ events, reportError })
 
   usePushRegistration()
-  useRevealSchedule({ events, isPermitted: usePermission({ events, reportError }), reportError })
+  useRevealSchedule({ events, isPermitted, reportError })
   usePressNavigation()
 
   usePushListener(({ title, body, event_id: eventId }) => {
@@ -32,7 +32,6 @@ export function useHostNotifications () {
   })
   useSignOutListener(() => {
     notifications.clear().catch(reportError)
-    files.deleteFile(getDownloadDirectory(files)).catch(reportError)
   })
 }
 

@@ -11,15 +11,26 @@ const MAX_RETRY_COUNT = 2
 export function useTransfer ({ scopeId, run, onSuccess }) {
   const controllerRef = useRef(null)
   const [progress, setProgress] = useState(null)
+
+  function runTransfer (signal) {
+    return run({
+      signal,
+      onProgress (value) {
+        if (!signal.aborted) setProgress(value)
+      }
+    })
+  }
+
   const mutation = useMutation({
     scope: { id: scopeId },
-    mutationFn: signal => run({ signal, onProgress: value => signal.aborted || setProgress(value) }),
+    mutationFn: runTransfer,
     retry: (failureCount, error) => error.code === 'network_error' && failureCount < MAX_RETRY_COUNT
   })
 
   useEffect(() => () => controllerRef.current?.abort(), [])
 
   function start () {
+    controllerRef.current?.abort()
     controllerRef.current = new AbortController()
     mutation.mutate(controllerRef.current.signal, { onSuccess })
   }

@@ -11,10 +11,11 @@ import { scheduleOnRN } from 'react-native-worklets'
 
 import { drawLook } from '#app/looks/draw-look.js'
 import { createLookRenderer } from '#app/looks/look-renderer.js'
+import { createCodedError } from '#shared/coded-error.js'
 import { getCrop } from '#shared/looks/geometry.js'
 import { getLookPasses } from '#shared/looks/passes.js'
 
-import { createServiceError } from './service-error.js'
+import { deleteCaptureFile } from './capture-file.js'
 
 const FACINGS = ['back', 'front']
 
@@ -47,14 +48,14 @@ function hasPermission () {
  */
 async function requestDevices () {
   const isPermitted = hasPermission() || await VisionCamera.requestCameraPermission()
-  if (!isPermitted) throw createServiceError({ code: 'camera_denied', message: 'Camera permission denied' })
+  if (!isPermitted) throw createCodedError('camera_denied', 'Camera permission denied')
 
   const devices = []
   for (const facing of FACINGS) {
     const device = await getDefaultCameraDevice(facing)
     if (device) devices.push({ facing, hasFlash: device.hasFlash })
   }
-  if (devices.length === 0) throw createServiceError({ code: 'camera_missing', message: 'No camera device' })
+  if (devices.length === 0) throw createCodedError('camera_missing', 'No camera device')
   return devices
 }
 
@@ -88,7 +89,7 @@ function LookViewfinder ({ ref, effects, facing, look, isActive, onReadyChange, 
       try {
         return { base64: await fs.readFile(filePath, 'base64'), previewEdgeRatio: previewEdgeRatio.current }
       } finally {
-        await fs.unlink(filePath)
+        await deleteCaptureFile(filePath)
       }
     }
   }), [photoOutput])

@@ -3,7 +3,10 @@
 
 import * as fs from '@dr.pogodin/react-native-fs'
 
-import { createResponseError, createServiceError } from './service-error.js'
+import { createCodedError } from '#shared/coded-error.js'
+
+import { getFileUri } from './file-uri.js'
+import { createResponseError } from './response-error.js'
 
 const APPEND_BLOCK_BYTES = 1024 * 1024
 const DOWNLOAD_TIMEOUT_MS = 30_000
@@ -12,7 +15,7 @@ export function createFiles () {
   return {
     documentDirectory: fs.DocumentDirectoryPath,
     cacheDirectory: fs.CachesDirectoryPath,
-    getUri: path => `file://${path.split('/').map(encodeURIComponent).join('/')}`,
+    getUri: getFileUri,
     getFreeBytes: async () => (await fs.getFSInfo()).freeSpace,
     getFileSize: async path => await fs.exists(path) ? Number((await fs.stat(path)).size) : 0,
     listFiles: async directory => await fs.exists(directory) ? fs.readdir(directory) : [],
@@ -68,8 +71,7 @@ async function download ({ url, path, headers, signal }) {
 
 function runDownloadJob ({ url, path, headers, signal }) {
   return new Promise((resolve, reject) => {
-    const rejectWith = (code, cause) =>
-      reject(createServiceError({ code, cause, message: `Download stopped: ${code}` }))
+    const rejectWith = (code, cause) => reject(createCodedError(code, `Download stopped: ${code}`, { cause }))
     if (signal?.aborted) return rejectWith('cancelled')
 
     const job = fs.downloadFile({

@@ -1,8 +1,9 @@
 // Takes a photo with the phone's own camera app.
-import * as fs from '@dr.pogodin/react-native-fs'
 import { launchCamera } from 'react-native-image-picker'
 
 import { MAX_PHOTO_EDGE } from '#shared/looks/geometry.js'
+
+import { deleteCaptureFile } from './capture-file.js'
 
 export function createImagePicker () {
   return { captureFrame }
@@ -10,7 +11,7 @@ export function createImagePicker () {
 
 /**
  * The camera permission must already be granted: on Android the picker does not ask for it.
- * @returns {Promise<{ base64: string } | null>} A JPEG, or null when the person cancels.
+ * @returns {Promise<{ base64: string } | null>} A JPEG, or null when the user cancels.
  */
 async function captureFrame ({ facing }) {
   const response = await launchCamera({
@@ -26,6 +27,6 @@ async function captureFrame ({ facing }) {
   if (response.errorCode) throw new Error(`launchCamera: ${response.errorCode}, ${response.errorMessage}`)
 
   const [{ base64, uri }] = response.assets
-  await fs.unlink(uri)
+  await deleteCaptureFile(uri)
   return { base64 }
 }

@@ -4,13 +4,16 @@
 import { requireNativeModule } from 'expo'
 import { PermissionsAndroid, Platform } from 'react-native'
 
+import { createOperationQueue } from './operation-queue.js'
+
 // POST_NOTIFICATIONS is a runtime permission from Android 13, API level 33.
 const needsNotificationPermission = () => Platform.OS === 'android' && Platform.Version >= 33
 
 export function createLiveActivity () {
   const liveActivity = requireNativeModule('LiveActivity')
+  // A slow start must not overtake the end that follows it.
+  const enqueueOperation = createOperationQueue()
   let content = null
-  let lastOperation = Promise.resolve()
   let hasRequestedPermission = false
 
   // Once a launch: the system dialog pauses the app, and resuming calls `start` again.
@@ -18,12 +21,6 @@ export function createLiveActivity () {
     if (hasRequestedPermission || !needsNotificationPermission()) return
     hasRequestedPermission = true
     await PermissionsAndroid.request(PermissionsAndroid.PERMISSIONS.POST_NOTIFICATIONS)
-  }
-
-  // Operations run in call order, so that a slow start cannot overtake the end that follows it.
-  function enqueueOperation (operation) {
-    lastOperation = lastOperation.then(operation, operation)
-    return lastOperation
   }
 
   return {

@@ -8,23 +8,20 @@ import { Platform } from 'react-native'
 
 import { colors } from '#shared/tokens.js'
 
+import { createOperationQueue } from './operation-queue.js'
+
 const CHANNEL = { id: 'album-ready', name: 'Album ready', importance: AndroidImportance.HIGH }
 const ID_PREFIX = 'album-ready:'
 
 export function createNotifications () {
-  // In call order, so that a schedule in progress cannot outlast the `clear` of a sign-out.
-  let lastOperation = Promise.resolve()
-  const serialize = operation => argument => {
-    const result = lastOperation.then(() => operation(argument))
-    lastOperation = result.catch(() => {})
-    return result
-  }
+  // A schedule in progress must not outlast the `clear` of a sign-out.
+  const enqueueOperation = createOperationQueue()
 
   return {
     requestPermission,
-    show: serialize(show),
-    replaceSchedule: serialize(replaceSchedule),
-    clear: serialize(clear),
+    show: notice => enqueueOperation(() => showNotice(notice)),
+    replaceSchedule: notices => enqueueOperation(() => replaceSchedule(notices)),
+    clear: () => enqueueOperation(clearNotices),
     subscribeToPresses: createPressSubscription()
   }
 }
@@ -34,7 +31,7 @@ async function requestPermission () {
   return authorizationStatus >= AuthorizationStatus.AUTHORIZED
 }
 
-async function show (notice) {
+async function showNotice (notice) {
   const notification = await buildNotification(notice)
   await notifee.cancelTriggerNotification(notification.id)
   const displayedIds = await getDisplayedIds()
@@ -60,7 +57,7 @@ async function replaceSchedule (notices) {
 }
 
 // Cancels by id, because cancelling all would remove a guest's shot counter too.
-async function clear () {
+async function clearNotices () {
   for (const id of [...await getScheduledIds(), ...await getDisplayedIds()]) {
     await notifee.cancelNotification(id)
   }

@@ -1,5 +1,7 @@
 import Share from 'react-native-share'
 
+import { getFileUri } from './file-uri.js'
+
 /** The system share sheet. Closing it without sharing is not an error. */
 export function createSharing () {
   return {
@@ -9,8 +11,7 @@ export function createSharing () {
 
     // On Android `path` must be in the cache directory, which is all that the file provider exposes.
     async shareFile ({ path, type }) {
-      const url = `file://${path.split('/').map(encodeURIComponent).join('/')}`
-      await Share.open({ url, type, failOnCancel: false })
+      await Share.open({ url: getFileUri(path), type, failOnCancel: false })
     }
   }
 }

@@ -1,14 +1,15 @@
-// The shared album of a guest session: every page, reloaded whenever the session refetches.
+// The shared album of a guest session: every page, synchronised whenever the session refetches.
 
+import { summarizeAlbum, syncAlbum } from '../album-sync.js'
 import { createTimer, systemClock } from '../clock.js'
+import { createRetryTimer } from '../retry-timer.js'
 import { createStore } from '../store.js'
-import { createRetryTimer } from './retry-timer.js'
 
 const CACHE_KEY = 'album'
 const FIRST_PAGE_SIZE = 90
 const PAGE_SIZE = 500
 
-// In an instant album every guest's shot invalidates, so a long album reloads less often.
+// In an instant album every guest's shot invalidates, so a long download delays the next one.
 const RELOAD_DELAY_MS_PER_PHOTO = 2
 
 const EMPTY_ALBUM = { status: 'loading', photos: [], totalCount: 0 }
@@ -17,34 +18,38 @@ export function createGuestAlbum ({ session, clock = systemClock, random = Math.
   const store = createStore(EMPTY_ALBUM)
   const retryTimer = createRetryTimer({ clock, random })
   const reloadTimer = createTimer(clock)
+  let album
   let unsubscribe = null
   let currentLoad = null
   let loadedFetchCount = null
 
-  async function loadCachedPage (isCurrent) {
-    const cachedPage = await session.storage.readValue(CACHE_KEY).catch(() => null)
-    if (cachedPage && isCurrent()) store.update({ status: 'ready', ...cachedPage })
+  function publish (nextAlbum) {
+    album = nextAlbum
+    const { photos, totalCount } = summarizeAlbum(album)
+    store.update({ status: 'ready', photos, totalCount })
   }
 
+  async function loadCachedPage (isCurrent) {
+    const cachedPage = await session.storage.readValue(CACHE_KEY).catch(() => null)
+    if (cachedPage && isCurrent()) publish({ pages: [cachedPage] })
+  }
+
+  // Returns the number of photos downloaded.
   async function loadPages (isCurrent) {
     const eventId = session.getSnapshot().event.id
-    let photos = []
-    let cursor
+    let downloadedCount = 0
 
-    do {
+    async function fetchPage (cursor) {
       const limit = cursor ? PAGE_SIZE : FIRST_PAGE_SIZE
       const page = await session.api.listPhotos({ eventId, cursor, limit })
-      if (!isCurrent()) return
-      const totalCount = page.total_count
-      if (!cursor) session.storage.writeValue(CACHE_KEY, { photos: page.photos, totalCount }).catch(() => {})
-      photos = photos.concat(page.photos)
-      cursor = page.next_cursor
+      if (!isCurrent()) throw new Error('the album load was cancelled')
+      if (!cursor) session.storage.writeValue(CACHE_KEY, page).catch(() => {})
+      downloadedCount += page.photos.length
+      return page
+    }
 
-      // A partial list never replaces a longer one, which would move the scroll position.
-      if (!cursor || photos.length >= store.getSnapshot().photos.length) {
-        store.update({ status: 'ready', photos, totalCount })
-      }
-    } while (cursor)
+    publish(await syncAlbum({ cached: album, fetchPage, onProgress: publish }))
+    return downloadedCount
   }
 
   async function load () {
@@ -55,10 +60,10 @@ export function createGuestAlbum ({ session, clock = systemClock, random = Math.
 
     try {
       if (store.getSnapshot().status === 'loading') await loadCachedPage(isCurrent)
-      await loadPages(isCurrent)
+      const downloadedCount = await loadPages(isCurrent)
       if (!isCurrent()) return
       retryTimer.reset()
-      reloadTimer.start(finishLoad, store.getSnapshot().totalCount * RELOAD_DELAY_MS_PER_PHOTO)
+      reloadTimer.start(finishLoad, downloadedCount * RELOAD_DELAY_MS_PER_PHOTO)
     } catch (error) {
       if (!isCurrent()) return
       if (store.getSnapshot().status === 'loading') store.update({ status: 'error' })
@@ -83,6 +88,7 @@ export function createGuestAlbum ({ session, clock = systemClock, random = Math.
     const { albumAccess, fetchCount } = session.getSnapshot()
     if (albumAccess !== 'open') {
       cancelLoad()
+      album = undefined
       store.update(EMPTY_ALBUM)
     } else if (!currentLoad && fetchCount !== loadedFetchCount) {
       load()

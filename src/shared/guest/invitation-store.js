@@ -1,7 +1,7 @@
 // The server's view of this event and this guest: fetched, retried, and cached for offline use.
 
+import { createRetryTimer } from '../retry-timer.js'
 import { createStore } from '../store.js'
-import { createRetryTimer } from './retry-timer.js'
 import { getAlbumAccess } from './screen.js'
 
 const CACHE_KEY = 'invitation'

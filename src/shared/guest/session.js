@@ -9,6 +9,7 @@ import { createCodedError } from '../coded-error.js'
 import { MAX_GUEST_NAME_LENGTH, normalizeName, validateName } from '../names.js'
 import { createStore } from '../store.js'
 import { HOUR_MS } from '../time-format.js'
+import { createUpdateStream } from '../update-stream.js'
 import { createGuestApi } from './api.js'
 import { createInvitationStore } from './invitation-store.js'
 import { createPreferences } from './preferences.js'
@@ -16,7 +17,6 @@ import { getNextTransitionTime } from './screen.js'
 import { createShotStore } from './shot-store.js'
 import { createShutter } from './shutter.js'
 import { buildSnapshot } from './snapshot.js'
-import { createUpdateStream } from './update-stream.js'
 import { createUploadQueue } from './upload-queue.js'
 
 const SINGLE_TAB = { runExclusive: (name, task) => task(), notifyChange () {}, subscribe () {} }
@@ -32,8 +32,17 @@ export function createGuestSession ({
   const shotStore = createShotStore({ storage, tabs })
   const shutter = createShutter({ shotStore, invitations, tabs, serverClock, clock, createId })
   const uploadQueue = createUploadQueue({ api, shotStore, invitations, tabs, serverClock, clock, random })
-  const onInvalidate = invitations.invalidate
-  const stream = createUpdateStream({ path: api.streamPath, openStream, onInvalidate, clock, random })
+  const stream = createUpdateStream({
+    path: api.streamPath,
+    openStream,
+    onConnect: invitations.invalidate,
+    onError: invitations.invalidate,
+    onEvent (name) {
+      if (name === 'invalidate') invitations.invalidate()
+    },
+    clock,
+    random
+  })
   const transitionTimer = createTimer(clock)
   const store = createStore(deriveSnapshot())
   let cacheLoad = null

@@ -1,7 +1,7 @@
 // Uploads pending shots one at a time until the server has accepted or refused each of them.
 
+import { createRetryTimer } from '../retry-timer.js'
 import { createStore } from '../store.js'
-import { createRetryTimer } from './retry-timer.js'
 
 // The timeout adapts to the link: 45 s carries 700 KB at 125 kbit/s, 6 min at 16 kbit/s.
 const MIN_UPLOAD_TIMEOUT_MS = 45_000

@@ -9,7 +9,7 @@ import { createCamera } from '#app/platform/camera.jsx'
 
 jest.mock('@dr.pogodin/react-native-fs', () => {
   const { jest } = require('@jest/globals')
-  return { readFile: jest.fn(async () => 'photo-base64'), unlink: jest.fn() }
+  return { readFile: jest.fn(async () => 'photo-base64'), unlink: jest.fn(async () => {}) }
 })
 jest.mock('react-native-vision-camera', () => {
   const { jest } = require('@jest/globals')

@@ -4,7 +4,9 @@ import { launchCamera } from 'react-native-image-picker'
 
 import { createImagePicker } from '#app/platform/image-picker.js'
 
-jest.mock('@dr.pogodin/react-native-fs', () => ({ unlink: require('@jest/globals').jest.fn() }))
+jest.mock('@dr.pogodin/react-native-fs', () => ({
+  unlink: require('@jest/globals').jest.fn(async () => {})
+}))
 jest.mock('react-native-image-picker', () => ({ launchCamera: require('@jest/globals').jest.fn() }))
 
 const captureFrame = () => createImagePicker().captureFrame({ facing: 'back' })
@@ -16,7 +18,14 @@ test('returns the photo and deletes its temporary file', async () => {
   expect(fs.unlink).toHaveBeenCalledWith('file:///tmp/photo.jpg')
 })
 
-test('returns null when the person cancels', async () => {
+test('returns the photo when its temporary file cannot be deleted', async () => {
+  launchCamera.mockResolvedValue({ assets: [{ base64: 'photo-base64', uri: 'file:///tmp/photo.jpg' }] })
+  fs.unlink.mockRejectedValueOnce(new Error('EACCES'))
+
+  expect(await captureFrame()).toEqual({ base64: 'photo-base64' })
+})
+
+test('returns null when the user cancels', async () => {
   launchCamera.mockResolvedValue({ didCancel: true })
 
   expect(await captureFrame()).toBeNull()

@@ -17,7 +17,7 @@ jest.mock('expo-crypto', () => {
   const crypto = require('node:crypto')
   return {
     randomUUID: () => crypto.randomUUID(),
-    getRandomBytes: count => new Uint8Array(crypto.randomBytes(count))
+    getRandomValues: array => crypto.randomFillSync(array)
   }
 })
 

@@ -16,7 +16,8 @@ export const network = {
 
   /**
    * Intercepts the requests whose "METHOD /path" matches `pattern`, until the returned function is
-   * called. `outcome` is 'fail' (no response), 'hang', or a `{ status, body }` to answer with.
+   * called. `outcome` is 'fail' (no response), 'hang', a `{ status, body }` to answer with, or, for
+   * axios only, 'loseResponse' (the server handles the request, and the response never arrives).
    */
   intercept (pattern, outcome) {
     const interceptor = { pattern, outcome }

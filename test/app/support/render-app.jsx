@@ -1,7 +1,7 @@
 import { renderAsync, screen, userEvent } from '@testing-library/react-native'
 import { Image } from 'expo-image'
 
-import { createPersistOptions } from '#app/api/query-client.js'
+import { createPersistOptions } from '#app/api/query-persistence.js'
 import { writeSession } from '#app/api/session-storage.js'
 import { App } from '#app/app.jsx'
 import { createFakeServices } from '#dev/fakes/services.js'

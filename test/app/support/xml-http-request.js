@@ -37,8 +37,8 @@ export class NodeXMLHttpRequest {
     const outcome = recordRequest({ method, url, headers, body })
 
     if (outcome === 'fail') queueMicrotask(() => this.fail())
-    else if (outcome?.status) queueMicrotask(() => this.answer(outcome))
-    else if (outcome !== 'hang') this.forward(body)
+    else if (outcome?.status) queueMicrotask(() => this.respond(outcome))
+    else if (outcome !== 'hang') this.forward({ body, losesResponse: outcome === 'loseResponse' })
   }
 
   abort () {
@@ -46,9 +46,10 @@ export class NodeXMLHttpRequest {
     this.connection?.destroy()
   }
 
-  forward (body) {
+  forward ({ body, losesResponse }) {
     const options = { method: this.method, headers: this.requestHeaders, agent: false }
     this.connection = http.request(this.url, options, response => {
+      if (losesResponse) return response.resume().on('end', () => this.fail())
       this.status = response.statusCode
       this.responseHeaders = response.headers
       response.setEncoding('utf8')
@@ -61,7 +62,7 @@ export class NodeXMLHttpRequest {
     this.connection.end(body ? Buffer.from(body) : undefined)
   }
 
-  answer ({ status, body = '' }) {
+  respond ({ status, body = '' }) {
     this.status = status
     this.receive(typeof body === 'string' ? body : JSON.stringify(body))
     this.settle()

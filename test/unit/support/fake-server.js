@@ -29,6 +29,7 @@ export function createFakeServer ({ clock, event: eventFields, isJoined }) {
     // Accepted uploads: { query, image, isDeleted }
     uploads: [],
     otherPhotos: [],
+    removedCount: 0,
     handleRequest,
     streamListeners,
     sendStreamEvent: name => [...streamListeners].forEach(listener => listener.onEvent(name))
@@ -67,7 +68,8 @@ export function createFakeServer ({ clock, event: eventFields, isJoined }) {
     return {
       photos: photos.slice(Number(cursor), endIndex),
       next_cursor: endIndex < photos.length ? String(endIndex) : null,
-      total_count: photos.length
+      total_count: photos.length,
+      removed_count: server.removedCount
     }
   }
 

@@ -1,4 +1,4 @@
-import { createTimer } from '../clock.js'
+import { createTimer } from './clock.js'
 
 const FIRST_RETRY_DELAY_MS = 1000
 const MAX_RETRY_DELAY_MS = 30_000

@@ -1,12 +1,9 @@
-/** An error of a phone service. `code` selects the sentence that the user reads. */
-export function createServiceError ({ code, message, status, cause }) {
-  return Object.assign(new Error(message, { cause }), { code, status })
-}
+import { createCodedError } from '#shared/coded-error.js'
 
 /** The error for a download that the server answered with a status outside 200-299. */
 export function createResponseError ({ status, body }) {
   const { code = 'server_error' } = parseErrorBody(body)
-  return createServiceError({ code, status, message: `Download failed with status ${status}` })
+  return createCodedError(code, `Download failed with status ${status}`, { status })
 }
 
 // A proxy answers with HTML instead of the API's JSON.

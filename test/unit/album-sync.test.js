@@ -3,7 +3,7 @@ import { test } from 'node:test'
 
 import fc from 'fast-check'
 
-import { syncPhotoPages } from '#app/album/sync-photo-pages.js'
+import { removePhotos, summarizeAlbum, syncAlbum } from '#shared/album-sync.js'
 
 function createPhoto (second) {
   return { id: `photo-${second}`, taken_at: new Date(second * 1000).toISOString(), thumbnail_url: null }
@@ -13,28 +13,39 @@ function createPhoto (second) {
 function createAlbumServer ({ photoCount, pageSize = 500 }) {
   const server = {
     photos: Array.from({ length: photoCount }, (_, index) => createPhoto(index * 2)),
+    removedCount: 0,
     requestCount: 0,
     insertPhoto (second) {
       server.photos = [...server.photos, createPhoto(second)]
         .sort((first, other) => first.taken_at.localeCompare(other.taken_at))
     },
-    async fetchPage (cursor) {
+    deletePhoto (index) {
+      const photo = server.photos[index]
+      server.photos = server.photos.toSpliced(index, 1)
+      if (photo) server.removedCount++
+      return photo
+    },
+    async fetchPage (cursor = '') {
       server.requestCount++
-      const remaining = server.photos.filter(photo => cursor === null || photo.taken_at > cursor)
+      const remaining = server.photos.filter(photo => photo.taken_at > cursor)
       const photos = remaining.slice(0, pageSize)
-      const nextCursor = remaining.length > pageSize ? photos.at(-1).taken_at : null
-      return { photos, next_cursor: nextCursor, total_count: server.photos.length }
+      return {
+        photos,
+        next_cursor: remaining.length > pageSize ? photos.at(-1).taken_at : null,
+        total_count: server.photos.length,
+        removed_count: server.removedCount
+      }
     }
   }
   return server
 }
 
-function sync ({ server, cached, now = 1e12, onProgress = () => {} }) {
+function sync ({ server, cached, fetchPage = server.fetchPage, onProgress = () => {} }) {
   server.requestCount = 0
-  return syncPhotoPages({ cached, fetchPage: server.fetchPage, onProgress, now })
+  return syncAlbum({ cached, fetchPage, onProgress })
 }
 
-const listPhotos = album => album.pages.flatMap(page => page.photos)
+const listPhotos = album => summarizeAlbum(album).photos
 
 test('reports the first page before the remaining pages have loaded', async () => {
   const server = createAlbumServer({ photoCount: 1200 })
@@ -67,6 +78,16 @@ test('finds a late shot three pages from the end without a full sync', async () 
   assert.deepEqual(listPhotos(album), server.photos)
 })
 
+test('makes one request after removePhotos has applied a deletion', async () => {
+  const server = createAlbumServer({ photoCount: 9599 })
+  const album = await sync({ server })
+  const { id } = server.deletePhoto(0)
+
+  await sync({ server, cached: removePhotos({ album, isRemoved: photo => photo.id === id }) })
+
+  assert.equal(server.requestCount, 1)
+})
+
 test('refetches every page when the album unlocks', async () => {
   const server = createAlbumServer({ photoCount: 3000 })
   const cached = await sync({ server })
@@ -79,7 +100,8 @@ test('refetches every page when the album unlocks', async () => {
 
 test('keeps every cached photo in view during a full sync', async () => {
   const server = createAlbumServer({ photoCount: 1200 })
-  const cached = await sync({ server, now: 0 })
+  const cached = await sync({ server })
+  server.deletePhoto(1199)
   const photoCounts = []
 
   await sync({ server, cached, onProgress: album => photoCounts.push(listPhotos(album).length) })
@@ -87,29 +109,43 @@ test('keeps every cached photo in view during a full sync', async () => {
   assert.deepEqual(photoCounts, [1200, 1200])
 })
 
-test('finds an insertion that offsets a deletion once 10 minutes have passed', async () => {
+test('finds an insertion and a deletion in the first page, which leave total_count unchanged', async () => {
   const server = createAlbumServer({ photoCount: 1200 })
-  const cached = await sync({ server, now: 0 })
-  server.photos = server.photos.slice(1)
+  const cached = await sync({ server })
+  server.deletePhoto(0)
   server.insertPhoto(3)
 
-  const album = await sync({ server, cached, now: 10 * 60_000 })
+  const album = await sync({ server, cached })
 
   assert.deepEqual(listPhotos(album), server.photos)
 })
 
-test('matches the server after any sequence of insertions and deletions', async () => {
-  const change = fc.record({ isDeletion: fc.boolean(), index: fc.nat(40) })
+test('matches the server after any changes between and during earlier syncs', async () => {
+  const change = fc.record({ type: fc.constantFrom('insert', 'delete', 'deleteLocally'), index: fc.nat(30) })
+  const changes = fc.array(change, { maxLength: 3 })
+  const round = fc.record({ before: changes, during: changes })
 
-  await fc.assert(fc.asyncProperty(fc.nat(30), fc.array(change), async (photoCount, changes) => {
+  await fc.assert(fc.asyncProperty(fc.nat(30), fc.array(round), async (photoCount, rounds) => {
     const server = createAlbumServer({ photoCount, pageSize: 3 })
     let album = await sync({ server })
+    let insertionCount = 0
 
-    for (const [step, { isDeletion, index }] of changes.entries()) {
-      if (isDeletion) server.photos = server.photos.toSpliced(index, 1)
-      else server.insertPhoto(index * 2 + (step + 1) / 100)
-      album = await sync({ server, cached: album })
-      assert.deepEqual(listPhotos(album), server.photos)
+    function applyChange ({ type, index }) {
+      if (type === 'insert') return server.insertPhoto(index * 2 + ++insertionCount / 100)
+      const id = server.deletePhoto(index)?.id
+      if (type === 'deleteLocally') album = removePhotos({ album, isRemoved: photo => photo.id === id })
     }
-  }), { seed: 1 })
+
+    for (const { before, during } of rounds) {
+      before.forEach(applyChange)
+      const pendingChanges = [...during]
+      const fetchPage = cursor => {
+        if (pendingChanges.length > 0) applyChange(pendingChanges.shift())
+        return server.fetchPage(cursor)
+      }
+      album = await sync({ server, cached: album, fetchPage })
+
+      assert.deepEqual(listPhotos(await sync({ server, cached: album })), server.photos)
+    }
+  }), { seed: 1, numRuns: 300 })
 })

@@ -1,12 +1,20 @@
-// Keeps the server-sent event stream open, and calls `onInvalidate` whenever data may be stale.
+// Keeps one of the server's event streams open, reconnecting with backoff.
 
-import { createTimer } from '../clock.js'
+import { createTimer, systemClock } from './clock.js'
 import { createRetryTimer } from './retry-timer.js'
 
 // The server pings every 20 s. A dead mobile connection gives no error, only silence.
 const SILENCE_TIMEOUT_MS = 50_000
 
-export function createUpdateStream ({ path, openStream, onInvalidate, clock, random }) {
+/**
+ * `openStream({ path, onEvent(name, data), onError })` opens one connection and returns the function
+ * that closes it. `onConnect` runs at each connection's first event, because a captive portal also
+ * answers 200. Changes made before then were not announced on the stream.
+ */
+export function createUpdateStream ({
+  path, openStream, onConnect, onEvent, onError,
+  connectTimeoutMs = SILENCE_TIMEOUT_MS, clock = systemClock, random = Math.random
+}) {
   const retryTimer = createRetryTimer({ clock, random })
   const silenceTimer = createTimer(clock)
   let closeConnection = null
@@ -22,21 +30,21 @@ export function createUpdateStream ({ path, openStream, onInvalidate, clock, ran
     if (!closeConnection) return
     disconnect()
     retryTimer.schedule(connect)
-    onInvalidate()
+    onError()
   }
 
   function connect () {
-    let isFirstEvent = true
-    silenceTimer.start(handleError, SILENCE_TIMEOUT_MS)
+    let isConnected = false
+    silenceTimer.start(handleError, connectTimeoutMs)
     closeConnection = openStream({
       path,
       onError: handleError,
-      onEvent (name) {
+      onEvent (name, data) {
         retryTimer.reset()
         silenceTimer.start(handleError, SILENCE_TIMEOUT_MS)
-        // Changes made before the connection opened were not announced on it.
-        if (isFirstEvent || name === 'invalidate') onInvalidate()
-        isFirstEvent = false
+        if (!isConnected) onConnect()
+        isConnected = true
+        onEvent(name, data)
       }
     })
   }

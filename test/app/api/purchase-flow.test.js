@@ -5,8 +5,8 @@ import { createApiClient } from '#app/api/client.js'
 import { createPurchaseFlow } from '#app/api/purchase-flow.js'
 import { createFakeBilling } from '#dev/fakes/billing.js'
 
-import { network } from './support/network.js'
-import { setUpServer } from './support/server.js'
+import { network } from '../support/network.js'
+import { setUpServer } from '../support/server.js'
 
 const server = setUpServer()
 

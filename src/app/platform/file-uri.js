@@ -1,0 +1,3 @@
+export function getFileUri (path) {
+  return `file://${path.split('/').map(encodeURIComponent).join('/')}`
+}
