@@ -1,5 +1,5 @@
 // Builds both release bundles with the native builds' bundler, compiles them to Hermes bytecode in
-// dist/native/, and fails when one holds a module from outside the app's own sources.
+// dist/native/, and fails when one includes a module that matches FORBIDDEN_SOURCE.
 
 import { execFileSync } from 'node:child_process'
 import { readFile, rm } from 'node:fs/promises'
@@ -34,7 +34,7 @@ async function checkBundle (platform) {
   }
   const forbiddenSources = sources.filter(source => FORBIDDEN_SOURCE.test(source))
   if (forbiddenSources.length > 0) {
-    throw new Error(`the ${platform} bundle holds ${forbiddenSources.join(', ')}`)
+    throw new Error(`the ${platform} bundle includes ${forbiddenSources.join(', ')}`)
   }
 
   console.log(`${platform}: ${sources.length} modules, ${(bytecode.length / 1e6).toFixed(1)} MB of bytecode`)

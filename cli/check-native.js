@@ -1,5 +1,5 @@
 // Checks the native projects as far as is possible without Xcode or the Android SDK.
-// Each check returns the problems that it found, as sentences.
+// Each check returns an array of error messages.
 
 import { checkAndroidPermissions, checkAndroidResources } from './check-native/android.js'
 import { checkAutolinking, checkBridgeFunctions } from './check-native/modules.js'
@@ -17,9 +17,9 @@ const checks = {
   'Bridge functions': checkBridgeFunctions
 }
 
-for (const [name, findProblems] of Object.entries(checks)) {
-  const problems = findProblems()
-  console.log(`${problems.length === 0 ? 'ok  ' : 'FAIL'} ${name}`)
-  for (const problem of problems) console.log(`       ${problem}`)
-  if (problems.length > 0) process.exitCode = 1
+for (const [name, runCheck] of Object.entries(checks)) {
+  const errors = runCheck()
+  console.log(`${errors.length === 0 ? 'ok  ' : 'FAIL'} ${name}`)
+  for (const error of errors) console.log(`       ${error}`)
+  if (errors.length > 0) process.exitCode = 1
 }

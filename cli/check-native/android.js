@@ -36,7 +36,7 @@ function listPermissions (manifestPath) {
 
 /** The app's manifest must declare or remove each permission that a library's sources merge in. */
 export function checkAndroidPermissions () {
-  const knownPermissions = listPermissions(APP_MANIFEST)
+  const declaredPermissions = listPermissions(APP_MANIFEST)
   const sourceDirectories = [
     ...resolveExpoModules('android').flatMap(({ projects }) => projects),
     ...Object.values(resolveLibraries('android')).map(library => library.platforms.android)
@@ -46,7 +46,7 @@ export function checkAndroidPermissions () {
     .map(directory => join(directory, 'src/main/AndroidManifest.xml'))
     .filter(existsSync)
     .flatMap(path => listPermissions(path)
-      .filter(permission => !knownPermissions.includes(permission))
+      .filter(permission => !declaredPermissions.includes(permission))
       .map(permission => `${path} adds ${permission}; declare or remove it in ${APP_MANIFEST}`)
     )
 }

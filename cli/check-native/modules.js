@@ -4,7 +4,7 @@ import { readdirSync } from 'node:fs'
 import { findNativeFiles, readText } from './files.js'
 
 // Each local module, and the JavaScript file that calls it.
-const ADAPTERS = {
+const ADAPTER_PATHS = {
   'live-activity': 'src/app/platform/live-activity.js',
   'store-billing': 'src/app/platform/billing.js'
 }
@@ -25,7 +25,7 @@ function listNativeDependencies () {
 }
 
 export function checkAutolinking () {
-  const expectedNames = [...Object.keys(ADAPTERS), ...listNativeDependencies()]
+  const expectedNames = [...Object.keys(ADAPTER_PATHS), ...listNativeDependencies()]
 
   return ['ios', 'android'].flatMap(platform => {
     const linkedNames = [
@@ -45,7 +45,7 @@ function listBridgeMembers (moduleName, extension) {
 
 /** Swift and Kotlin export the same module name, events and functions, and JavaScript uses each. */
 export function checkBridgeFunctions () {
-  return Object.entries(ADAPTERS).flatMap(([moduleName, adapterPath]) => {
+  return Object.entries(ADAPTER_PATHS).flatMap(([moduleName, adapterPath]) => {
     const swiftMembers = listBridgeMembers(moduleName, 'swift')
     const kotlinMembers = listBridgeMembers(moduleName, 'kt')
     if (swiftMembers.join() !== kotlinMembers.join()) {
