@@ -1,5 +1,6 @@
 import { spawn } from 'node:child_process'
 import { once } from 'node:events'
+import fs from 'node:fs'
 import net from 'node:net'
 import { fileURLToPath } from 'node:url'
 
@@ -9,6 +10,9 @@ import { waitUntil } from '#test/support/wait-until.js'
 
 export const PRODUCTION_ENTRY_PATH = fileURLToPath(new URL('../../src/index.js', import.meta.url))
 
+const { scripts } = JSON.parse(fs.readFileSync(new URL('../../package.json', import.meta.url)))
+const START_OPTIONS = scripts.start.split(' ').filter(argument => argument.startsWith('--'))
+
 export async function findFreePort () {
   const server = net.createServer().listen(0, '127.0.0.1')
   await once(server, 'listening')
@@ -17,10 +21,10 @@ export async function findFreePort () {
   return port
 }
 
-/** Runs the production entry with exactly these settings, and resolves once it listens. */
+/** Runs the production entry as `npm start` does, with these settings, and resolves once it listens. */
 export async function spawnServerProcess (settings) {
   const port = await findFreePort()
-  const child = spawn(process.execPath, [PRODUCTION_ENTRY_PATH], {
+  const child = spawn(process.execPath, [...START_OPTIONS, PRODUCTION_ENTRY_PATH], {
     env: { ...process.env, ...settings, HOST: '127.0.0.1', PORT: String(port), LOG_LEVEL: 'info' },
     stdio: ['ignore', 'pipe', 'pipe']
   })
