@@ -3,7 +3,7 @@ import { screen, waitFor } from '@testing-library/react-native'
 import { Image } from 'expo-image'
 import { Linking } from 'react-native'
 
-import { pressButton } from './support/host-screens.js'
+import { findButton, pressButton } from './support/controls.js'
 import { network } from './support/network.js'
 import { phone } from './support/phone.js'
 import { renderApp } from './support/render-app.jsx'
@@ -36,7 +36,7 @@ async function revokeSession ({ event }) {
   await phone.setAppState('active')
 }
 
-const findSignIn = () => screen.findByRole('button', { name: 'Email me a code' })
+const findSignIn = () => findButton('Email me a code')
 
 test('shows the host’s address', async () => {
   const { event } = await openAccount()
@@ -64,7 +64,7 @@ describe.each([
 
     await findSignIn()
     await waitFor(async () => expect(await readPersistedText()).not.toContain(event.name))
-    expect(await readPersistedText()).not.toContain(event.host.token)
+    await waitFor(async () => expect(await readPersistedText()).not.toContain(event.host.token))
     expect(Image.clearMemoryCache).toHaveBeenCalled()
     expect(Image.clearDiskCache).toHaveBeenCalled()
   })

@@ -2,7 +2,8 @@ import { describe, expect, test } from '@jest/globals'
 import { FlashList } from '@shopify/flash-list'
 import { screen, waitFor } from '@testing-library/react-native'
 
-import { createAlbum, findButton, findTiles, queryTiles, renderAlbum } from './support/album.js'
+import { createAlbum, findTiles, openAlbum, queryTiles } from './support/album.js'
+import { findButton, pressButton, selectOption } from './support/controls.js'
 import { network } from './support/network.js'
 import { phone } from './support/phone.js'
 import { getImageSources } from './support/render-app.jsx'
@@ -20,14 +21,14 @@ async function waitForTick () {
 
 describe('before unlock', () => {
   test('shows only blurred images, under the countdown', async () => {
-    await renderAlbum((await createAlbum(server)).event)
+    await openAlbum((await createAlbum(server)).event)
 
     await waitFor(() => expect(getImageSizes()).toEqual(new Set(['blurred'])))
     expect(screen.getByRole('timer')).toBeOnTheScreen()
   })
 
   test('offers neither Save all nor the download', async () => {
-    await renderAlbum((await createAlbum(server)).event)
+    await openAlbum((await createAlbum(server)).event)
     await findTiles()
 
     expect(screen.queryByRole('button', { name: /Save all|Download as one file/ })).toBeNull()
@@ -36,18 +37,18 @@ describe('before unlock', () => {
   test('Reveal now sharpens the grid', async () => {
     const { event } = await createAlbum(server, { reveal_mode: 'delayed', reveal_delay_hours: 2 })
     await server.endEvent(event)
-    const { user } = await renderAlbum(event)
+    const { user } = await openAlbum(event)
 
-    await user.press(await findButton('Reveal now'))
-    await user.press(await findButton('Reveal the album'))
+    await pressButton(user, 'Reveal now')
+    await pressButton(user, 'Reveal the album')
 
     await waitFor(() => expect(getImageSizes()).toContain('thumbnail'))
   })
 
   test('a countdown tick does not re-render the grid', async () => {
-    await renderAlbum((await createAlbum(server)).event)
-    await findTiles()
-    await waitForTick()
+    network.intercept(/me\/stream/, 'hang')
+    await openAlbum((await createAlbum(server)).event)
+    await waitFor(() => expect(getImageSources()).toHaveLength(3))
     await waitForTick()
     const listProps = screen.UNSAFE_getByType(FlashList).props
 
@@ -59,13 +60,13 @@ describe('before unlock', () => {
 
 describe('reveal', () => {
   test('plays over the blurred images for a late opener', async () => {
-    await renderAlbum((await createAlbum(server, { isRevealed: true })).event)
+    await openAlbum((await createAlbum(server, { isRevealed: true })).event)
 
     await waitFor(() => expect(getImageSizes()).toEqual(new Set(['blurred', 'thumbnail'])))
   })
 
   test('does not play on the second visit', async () => {
-    const { restart } = await renderAlbum((await createAlbum(server, { isRevealed: true })).event)
+    const { restart } = await openAlbum((await createAlbum(server, { isRevealed: true })).event)
     await waitFor(() => expect(getImageSizes()).toContain('thumbnail'))
 
     await restart()
@@ -75,7 +76,7 @@ describe('reveal', () => {
 
   test('blurs again when the host changes the mode from instant', async () => {
     const { event } = await createAlbum(server, { reveal_mode: 'instant' })
-    await renderAlbum(event)
+    await openAlbum(event)
     await waitFor(() => expect(getImageSizes()).toContain('thumbnail'))
 
     await server.updateEvent(event, { reveal_mode: 'at_end' })
@@ -87,7 +88,7 @@ describe('reveal', () => {
 describe('grid', () => {
   test('requests images with the session header', async () => {
     const { event } = await createAlbum(server)
-    await renderAlbum(event)
+    await openAlbum(event)
 
     await waitFor(() => expect(getImageSources()).toHaveLength(3))
     expect(getImageSources()[0].headers).toEqual({ Authorization: `Bearer ${event.host.token}` })
@@ -95,7 +96,7 @@ describe('grid', () => {
 
   test('adds a new shot live', async () => {
     const { event, guest } = await createAlbum(server)
-    await renderAlbum(event)
+    await openAlbum(event)
     await findTiles()
 
     await server.addPhoto(guest)
@@ -106,10 +107,10 @@ describe('grid', () => {
   test('filters by guest', async () => {
     const { event } = await createAlbum(server)
     await server.addPhoto(await server.joinGuest(event, { displayName: 'Arjun' }))
-    const { user } = await renderAlbum(event)
+    const { user } = await openAlbum(event)
 
-    await user.press(await findButton('Filter by guest'))
-    await user.press(await screen.findByRole('radio', { name: /Arjun/ }))
+    await pressButton(user, 'Filter by guest')
+    await selectOption(user, /Arjun/)
 
     expect(await screen.findByText('1 photo by Arjun')).toBeOnTheScreen()
     await waitFor(() => expect(queryTiles()).toHaveLength(1))
@@ -119,7 +120,7 @@ describe('grid', () => {
     const event = await server.createEvent({ tier: 300, shots_per_guest: 32 })
     await server.insertPhotos(event, { guestCount: 300, shotsPerGuest: 32 })
 
-    await renderAlbum(event)
+    await openAlbum(event)
 
     expect(await screen.findByText('9,600 photos by 300 guests')).toBeOnTheScreen()
     expect(queryTiles().length).toBeLessThan(60)
@@ -130,19 +131,19 @@ describe('states', () => {
   test('shows a skeleton while the photos load', async () => {
     network.intercept(/GET .*photos/, 'hang')
 
-    await renderAlbum((await createAlbum(server)).event)
+    await openAlbum((await createAlbum(server)).event)
 
     expect(screen.getByRole('progressbar', { name: 'Loading' })).toBeOnTheScreen()
   })
 
   test('offers the invitation when a live album is empty', async () => {
-    await renderAlbum(await server.createEvent())
+    await openAlbum(await server.createEvent())
 
     expect(await findButton('Invite guests')).toBeOnTheScreen()
   })
 
   test('says that a revealed album is empty, and offers no download', async () => {
-    await renderAlbum((await createAlbum(server, { photoCount: 0, isRevealed: true })).event)
+    await openAlbum((await createAlbum(server, { photoCount: 0, isRevealed: true })).event)
 
     expect(await screen.findByText('An empty roll')).toBeOnTheScreen()
     expect(screen.queryByRole('button', { name: 'Download as one file' })).toBeNull()
@@ -150,7 +151,7 @@ describe('states', () => {
 
   test('loads after Try again', async () => {
     const restore = network.intercept(/GET .*photos/, 'fail')
-    const { user } = await renderAlbum((await createAlbum(server)).event)
+    const { user } = await openAlbum((await createAlbum(server)).event)
     const retryButton = await findButton('Try again')
     restore()
 
@@ -160,7 +161,7 @@ describe('states', () => {
   })
 
   test('keeps the photos under the reconnecting banner while offline', async () => {
-    await renderAlbum((await createAlbum(server)).event)
+    await openAlbum((await createAlbum(server)).event)
     await findTiles()
 
     await phone.setOnline(false)
@@ -169,13 +170,13 @@ describe('states', () => {
     expect(queryTiles()).toHaveLength(3)
   })
 
-  test('says that the album is gone when its event is deleted', async () => {
+  test('says that the event is gone when it is deleted', async () => {
     const { event } = await createAlbum(server)
-    await renderAlbum(event)
+    await openAlbum(event)
     await findTiles()
 
     await server.request(event.host, 'DELETE', `/events/${event.id}`)
 
-    expect(await screen.findByText('This album is gone')).toBeOnTheScreen()
+    expect(await screen.findByText('This event is gone')).toBeOnTheScreen()
   })
 })

@@ -5,7 +5,8 @@ import { Linking } from 'react-native'
 
 import { createFakeDatePicker } from '#dev/fakes/date-picker.jsx'
 
-import { openDashboard, pressButton } from './support/host-screens.js'
+import { findButton, pressButton } from './support/controls.js'
+import { openDashboard } from './support/dashboard.js'
 import { network } from './support/network.js'
 import { phone } from './support/phone.js'
 import { renderApp } from './support/render-app.jsx'
@@ -32,7 +33,7 @@ test('an open sheet hides its screen from screen readers', async () => {
 
   await pressButton(user, 'End now')
 
-  expect(await screen.findByRole('button', { name: 'Cancel' })).toBeOnTheScreen()
+  expect(await findButton('Cancel')).toBeOnTheScreen()
   expect(screen.queryByRole('button', { name: 'Rules' })).toBeNull()
 })
 
@@ -62,7 +63,7 @@ describe('links', () => {
 
     await phone.openUrl(`${server.url}/events/${event.id}/album`)
 
-    expect(await screen.findByRole('button', { name: /photo by Priya/i })).toBeOnTheScreen()
+    expect(await findButton(/photo by Priya/i)).toBeOnTheScreen()
   })
 })
 

@@ -1,7 +1,7 @@
 import { expect, test } from '@jest/globals'
-import { screen, waitFor } from '@testing-library/react-native'
+import { fireEvent, screen, waitFor } from '@testing-library/react-native'
 
-import { pickDateTime, pressButton, selectOption } from './support/host-screens.js'
+import { findButton, pickDateTime, pressButton, selectOption } from './support/controls.js'
 import { network } from './support/network.js'
 import { phone } from './support/phone.js'
 import { renderApp } from './support/render-app.jsx'
@@ -87,6 +87,15 @@ test.each([
 
   expect(screen.getByText(expectedError)).toBeOnTheScreen()
   expect(screen.getByText('Step 1 of 6')).toBeOnTheScreen()
+})
+
+test('a double tap on Continue advances one step', async () => {
+  await openWizard()
+
+  fireEvent.press(await screen.findByRole('button', { name: 'Continue', disabled: false }))
+  fireEvent.press(screen.getByRole('button', { name: 'Continue' }))
+
+  expect(screen.getByText('Step 2 of 6')).toBeOnTheScreen()
 })
 
 test('accepts a name of 60 emoji', async () => {
@@ -207,6 +216,6 @@ test('leaves a free draft when the purchase fails', async () => {
 
   await pressButton(user, 'Pay $4.99')
 
-  expect(await screen.findByRole('button', { name: /Try again/ })).toBeOnTheScreen()
+  expect(await findButton(/Try again/)).toBeOnTheScreen()
   expect(await listEvents(host)).toMatchObject([{ state: 'draft', tier: 5 }])
 })

@@ -1,7 +1,10 @@
 import { describe, expect, test } from '@jest/globals'
 import { screen, waitFor } from '@testing-library/react-native'
 
-import { openDashboard, pressButton } from './support/host-screens.js'
+import { SECOND_MS } from '#shared/time-format.js'
+
+import { findButton, pressButton } from './support/controls.js'
+import { openDashboard } from './support/dashboard.js'
 import { network } from './support/network.js'
 import { renderApp } from './support/render-app.jsx'
 import { setUpServer } from './support/server.js'
@@ -20,7 +23,7 @@ describe('live updates', () => {
 
     await server.joinGuest(event, { displayName: '佐藤' })
 
-    expect(await screen.findByRole('button', { name: '佐藤, 0 taken, 16 left' })).toBeOnTheScreen()
+    expect(await findButton('佐藤, 0 taken, 16 left')).toBeOnTheScreen()
     expect(await screen.findByLabelText('Guests: 1/5')).toBeOnTheScreen()
   })
 
@@ -37,8 +40,11 @@ describe('live updates', () => {
 
   test('refetches the event when the countdown reaches zero, without the stream', async () => {
     network.intercept(/me\/stream/, 'hang')
-    const endsAt = new Date(Date.parse(await server.clock.now()) + 3000)
-    await openDashboard(await server.createEvent({ ends_at: endsAt }))
+    const event = await server.createEvent()
+    await server.clock.freeze(new Date(Date.parse(event.ends_at) - SECOND_MS))
+    await openDashboard(event)
+
+    await server.clock.set(event.ends_at)
 
     expect(await screen.findByText('Album ready')).toBeOnTheScreen()
   })
@@ -156,6 +162,15 @@ describe('guest list', () => {
     expect(screen.queryByText('Guest 1')).toBeNull()
   })
 
+  test('takes a guest’s initial from the first letter after an emoji', async () => {
+    const event = await server.createEvent()
+    await server.joinGuest(event, { displayName: '👩🏾‍🌾 Gran' })
+
+    await openDashboard(event)
+
+    expect(await screen.findByText('G')).toBeOnTheScreen()
+  })
+
   test('a countdown tick does not re-render the list or its rows', async () => {
     network.intercept(/me\/stream/, 'hang')
     const event = await server.createEvent()
@@ -178,7 +193,7 @@ describe('guest list', () => {
     await server.joinGuest(event)
     const restoreGuests = network.intercept(/GET .*\/guests/, 'fail')
     const { user } = await openDashboard(event)
-    const retryButton = await screen.findByRole('button', { name: 'Try again' })
+    const retryButton = await findButton('Try again')
 
     restoreGuests()
     await user.press(retryButton)

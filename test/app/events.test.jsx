@@ -2,7 +2,7 @@ import { describe, expect, test } from '@jest/globals'
 import { act, screen, waitFor } from '@testing-library/react-native'
 import { RefreshControl } from 'react-native'
 
-import { pressButton } from './support/host-screens.js'
+import { pressButton } from './support/controls.js'
 import { network } from './support/network.js'
 import { phone } from './support/phone.js'
 import { getImageSources, renderApp } from './support/render-app.jsx'
@@ -25,6 +25,22 @@ test('shows an event’s name, state, guest count and tier', async () => {
 
   const row = screen.getByRole('button', { name: /Maya & Theo/ })
   expect(row).toHaveTextContent(/Live.*Ends in 4 h.*1 of 25 guests/)
+})
+
+test('lists live, developing, upcoming and revealed events in that order', async () => {
+  const host = await server.createHost()
+  const createEvent = (name, rules) => server.createEvent({ host, name, ...rules })
+  const live = await createEvent('Event 1')
+  await server.endEvent(await createEvent('Event 2', { reveal_mode: 'delayed' }))
+  await createEvent('Event 3', { state: 'draft' })
+  await createEvent('Event 4', { starts_at: '2099-06-19T18:00:00Z', ends_at: '2099-06-19T23:00:00Z' })
+  await server.revealEvent(await createEvent('Event 6', { starts_at: '2020-01-01T18:00:00Z' }))
+  await server.revealEvent(await createEvent('Event 5'))
+
+  await openEvents(live)
+
+  const names = screen.getAllByText(/^Event \d$/).map(text => text.props.children)
+  expect(names).toEqual(['Event 1', 'Event 2', 'Event 3', 'Event 4', 'Event 5', 'Event 6'])
 })
 
 test('requests the blurred cover photos with the session header', async () => {
@@ -60,7 +76,7 @@ test('loads on retry after an error', async () => {
 })
 
 describe('without the stream, refetches', () => {
-  async function renameUnnoticed () {
+  async function renameWithoutStream () {
     network.intercept(/me\/stream/, 'hang')
     const event = await server.createEvent()
     await openEvents(event)
@@ -68,7 +84,7 @@ describe('without the stream, refetches', () => {
   }
 
   test('on a pull', async () => {
-    await renameUnnoticed()
+    await renameWithoutStream()
 
     await act(() => screen.UNSAFE_getByType(RefreshControl).props.onRefresh())
 
@@ -76,7 +92,7 @@ describe('without the stream, refetches', () => {
   })
 
   test('on a return to the foreground', async () => {
-    await renameUnnoticed()
+    await renameWithoutStream()
 
     await phone.setAppState('background')
     await phone.setAppState('active')
@@ -85,7 +101,7 @@ describe('without the stream, refetches', () => {
   })
 
   test('on coming back online', async () => {
-    await renameUnnoticed()
+    await renameWithoutStream()
 
     await phone.setOnline(false)
     await phone.setOnline(true)

@@ -4,7 +4,8 @@ import { Linking } from 'react-native'
 
 import { HOUR_MS } from '#shared/time-format.js'
 
-import { findButton, findHeading, findShutter, openAsGuest, takeShot } from './support/guest.js'
+import { findButton, findHeading, pressButton } from './support/controls.js'
+import { findShutter, openAsGuest, takeShot } from './support/guest.js'
 import { network } from './support/network.js'
 import { phone } from './support/phone.js'
 import { getImageSources } from './support/render-app.jsx'
@@ -47,7 +48,7 @@ describe('My roll', () => {
     network.intercept(/PUT /, 'fail')
     await takeShot({ user, expectedShotsLeft: 13 })
 
-    await user.press(await findButton('My roll'))
+    await pressButton(user, 'My roll')
 
     await waitFor(() => expect(screen.getAllByLabelText(/, sent$/)).toHaveLength(2))
     expect(screen.getAllByLabelText(/, pending$/)).toHaveLength(1)
@@ -56,7 +57,7 @@ describe('My roll', () => {
   test('requests only the blurred copies, with the device token', async () => {
     const { user, guest, photos } = await openAsGuest(server, { shotCount: 1 })
 
-    await user.press(await findButton('My roll'))
+    await pressButton(user, 'My roll')
 
     await screen.findByLabelText(/, sent$/)
     expect(getImageSources()).toEqual([
@@ -66,7 +67,7 @@ describe('My roll', () => {
 
   test('drops a deleted photo without refunding its shot', async () => {
     const { event, user, photos } = await openAsGuest(server, { shotCount: 2 })
-    await user.press(await findButton('My roll'))
+    await pressButton(user, 'My roll')
     await waitFor(() => expect(screen.getAllByLabelText(/, sent$/)).toHaveLength(2))
 
     await server.deletePhoto(event, photos[0])
@@ -78,7 +79,7 @@ describe('My roll', () => {
   test('returns to the camera on the Android back button', async () => {
     phone.runAndroid()
     const { user } = await openAsGuest(server)
-    await user.press(await findButton('My roll'))
+    await pressButton(user, 'My roll')
 
     await phone.pressBack()
 
@@ -87,9 +88,9 @@ describe('My roll', () => {
 
   test('opens the calendar entry of the reveal', async () => {
     const { event, user } = await openAsGuest(server)
-    await user.press(await findButton('My roll'))
+    await pressButton(user, 'My roll')
 
-    await user.press(await findButton('Add to calendar'))
+    await pressButton(user, 'Add to calendar')
 
     expect(Linking.openURL).toHaveBeenCalledWith(`${server.url}/invitations/${event.join_code}/reveal.ics`)
   })
@@ -98,7 +99,7 @@ describe('My roll', () => {
 describe('the reveal', () => {
   test('replaces the blurred roll with everyone’s sharp photos', async () => {
     const { event, user } = await openAsGuest(server, { shotCount: 1, prepare: addOtherGuestsPhoto })
-    await user.press(await findButton('My roll'))
+    await pressButton(user, 'My roll')
 
     await server.revealEvent(event)
 
@@ -120,7 +121,7 @@ describe('the reveal', () => {
     const { user } = await openAsGuest(server, { reveal_mode: 'instant' })
     await takeShot({ user, expectedShotsLeft: 15 })
 
-    await user.press(await findButton('Album'))
+    await pressButton(user, 'Album')
 
     expect(await findTab('Everyone 1')).toBeOnTheScreen()
   })
@@ -138,9 +139,9 @@ describe('the album', () => {
 
   test('saves a photo to the library', async () => {
     const { user, services } = await openRevealedAlbum()
-    await user.press(await findButton(/Arjun/))
+    await pressButton(user, /Arjun/)
 
-    await user.press(await findButton('Save to Photos'))
+    await pressButton(user, 'Save to Photos')
 
     await findButton('Saved')
     expect(services.photoLibrary.savedUris).toHaveLength(1)
@@ -148,14 +149,29 @@ describe('the album', () => {
 
   test('a report reaches the inbox of the host', async () => {
     const { event, user } = await openRevealedAlbum()
-    await user.press(await findButton(/Arjun/))
-    await user.press(await findButton('Report'))
+    await pressButton(user, /Arjun/)
+    await pressButton(user, 'Report')
 
-    await user.press(await findButton('Report photo'))
+    await pressButton(user, 'Tell the host')
 
     await findButton('Reported')
     const { body } = await server.request(event.host, 'GET', '/inbox')
     expect(body.items.map(item => item.kind)).toContain('photo_reported')
+  })
+
+  test('a report’s error is gone when its confirmation opens again', async () => {
+    const { user } = await openRevealedAlbum()
+    network.intercept(/reports/, 'fail')
+    await pressButton(user, /Arjun/)
+    await pressButton(user, 'Report')
+    await pressButton(user, 'Tell the host')
+    await screen.findByText(/We can’t reach Unspool/)
+
+    await pressButton(user, 'Cancel')
+    await pressButton(user, 'Report')
+
+    await findButton('Tell the host')
+    await waitFor(() => expect(screen.queryByText(/We can’t reach Unspool/)).toBeNull())
   })
 
   test('shows cached photos under the banner after an offline restart', async () => {
@@ -184,7 +200,7 @@ describe('a refused shot', () => {
     await server.clock.advance(8 * HOUR_MS)
     await phone.setOnline(true)
 
-    await user.press(await findButton('Save to Photos'))
+    await pressButton(user, 'Save to Photos')
 
     await findButton('Saved')
     expect(services.photoLibrary.savedUris).toHaveLength(1)

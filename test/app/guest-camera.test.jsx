@@ -1,10 +1,11 @@
-import { describe, expect, test } from '@jest/globals'
+import { describe, expect, jest, test } from '@jest/globals'
 import { act, screen, waitFor } from '@testing-library/react-native'
 
-import { createCameraFakes } from './support/camera.js'
-import {
-  findButton, findHeading, findShotsLeft, findShutter, listHostPhotos, openAsGuest, takeShot
-} from './support/guest.js'
+import { createFakeCamera } from '#dev/fakes/camera.jsx'
+
+import { createCameraFakes, loadTestFrame } from './support/camera.js'
+import { findButton, findHeading, pressButton, selectOption } from './support/controls.js'
+import { findShotsLeft, findShutter, listHostPhotos, openAsGuest, takeShot } from './support/guest.js'
 import { network } from './support/network.js'
 import { phone } from './support/phone.js'
 import { setUpServer } from './support/server.js'
@@ -25,7 +26,7 @@ async function takeTwoShotsOffline () {
 describe('the shutter', () => {
   test('uploads a shot in the selected look', async () => {
     const { event, user } = await openAsGuest(server)
-    await user.press(await screen.findByRole('radio', { name: 'Retro' }))
+    await selectOption(user, 'Retro')
 
     await takeShot({ user, expectedShotsLeft: 15 })
 
@@ -35,7 +36,7 @@ describe('the shutter', () => {
 
   test('marks a shot of the front camera as a selfie', async () => {
     const { event, user } = await openAsGuest(server)
-    await user.press(await findButton('Switch camera'))
+    await pressButton(user, 'Switch camera')
 
     await takeShot({ user, expectedShotsLeft: 15 })
 
@@ -60,23 +61,26 @@ describe('the shutter', () => {
     expect(services.camera.captures).toEqual([{ facing: 'back', isFlashOn: true }])
   })
 
-  test('lights the screen for a selfie when the front camera has no flash', async () => {
-    const { user, services } = await openAsGuest(server)
-    await user.press(await findButton('Switch camera'))
+  test('lights the screen during a selfie when the front camera has no flash', async () => {
+    const loadFrame = jest.fn(loadTestFrame)
+    const camera = createFakeCamera({ loadFrame })
+    const { user } = await openAsGuest(server, { services: { camera } })
+    await pressButton(user, 'Switch camera')
     await user.press(await screen.findByRole('switch', { name: 'Flash' }))
+    await findShutter()
+    loadFrame.mockReturnValue(new Promise(() => {}))
 
-    await user.press(await findShutter())
+    await pressButton(user, 'Take photo')
 
-    expect(await screen.findByTestId('screen-flash')).toBeOnTheScreen()
-    await findShotsLeft(15)
-    expect(services.camera.captures).toEqual([{ facing: 'front', isFlashOn: false }])
+    await waitFor(() => expect(camera.captures).toEqual([{ facing: 'front', isFlashOn: false }]))
+    expect(screen.getByTestId('screen-flash')).toBeOnTheScreen()
   })
 
   test('spends no shot when the capture fails', async () => {
     const { user, services } = await openAsGuest(server)
     services.camera.setCaptureFailing(true)
 
-    await user.press(await findShutter())
+    await pressButton(user, 'Take photo')
 
     await screen.findByText(/no shot was used/)
     expect(await findShotsLeft(16)).toBeOnTheScreen()
@@ -213,7 +217,7 @@ describe('the viewfinder', () => {
     await findShutter()
     await act(async () => services.camera.failViewfinder())
 
-    await user.press(await findButton('Try again'))
+    await pressButton(user, 'Try again')
 
     expect(await findShutter()).toBeOnTheScreen()
   })

@@ -1,35 +1,16 @@
 import { describe, expect, test } from '@jest/globals'
+import AsyncStorage from '@react-native-async-storage/async-storage'
 import { screen } from '@testing-library/react-native'
 import { Linking } from 'react-native'
 
 import { createCameraFakes } from './support/camera.js'
-import {
-  findButton, findHeading, findShotsLeft, joinAs, openAsGuest, openInvitation
-} from './support/guest.js'
+import { findHeading, pressButton, selectOption } from './support/controls.js'
+import { findShotsLeft, joinAs, listGuests, openInvitation, submitCode } from './support/guest.js'
 import { network } from './support/network.js'
 import { phone } from './support/phone.js'
-import { renderApp } from './support/render-app.jsx'
 import { setUpServer } from './support/server.js'
 
 const server = setUpServer()
-
-async function submitCode (text) {
-  const { user } = await renderApp({ path: '/join' })
-  await user.paste(await screen.findByLabelText('Code or link'), text)
-  await user.press(screen.getByRole('button', { name: 'Find my event' }))
-}
-
-async function listGuests (event) {
-  return (await server.request(event.host, 'GET', `/events/${event.id}/guests`)).body.guests
-}
-
-async function createRecoveryLink ({ shotCount }) {
-  const event = await server.createEvent()
-  const guest = await server.joinGuest(event)
-  await server.addPhotos(guest, shotCount, { image: 'cat' })
-  const { body } = await server.request(guest, 'POST', `/invitations/${event.join_code}/recovery-links`)
-  return { event, url: body.url, path: body.url.slice(body.url.indexOf('/j/')) }
-}
 
 async function openWithDeniedCamera () {
   const event = await server.createEvent()
@@ -67,7 +48,7 @@ describe('entering a code', () => {
   test('says that an unknown code has no event', async () => {
     await submitCode('7KQ2MXD94R')
 
-    expect(await findHeading('We can’t find that event')).toBeOnTheScreen()
+    expect(await findHeading('We can’t find this event')).toBeOnTheScreen()
   })
 })
 
@@ -79,7 +60,7 @@ describe('joining', () => {
     await joinAs({ user, name: '👩🏾‍🌾 Gran' })
 
     await findShotsLeft(24)
-    expect(await listGuests(event)).toMatchObject([{ display_name: '👩🏾‍🌾 Gran' }])
+    expect(await listGuests(server, event)).toMatchObject([{ display_name: '👩🏾‍🌾 Gran' }])
   })
 
   test('sends the device token and not the session when a signed-in host shoots', async () => {
@@ -96,7 +77,7 @@ describe('joining', () => {
 
   test('starts the camera on the look chosen on Join', async () => {
     const { user } = await openInvitation(await server.createEvent())
-    await user.press(await screen.findByRole('radio', { name: 'Black and white' }))
+    await selectOption(user, 'Black and white')
 
     await joinAs({ user, name: 'Zoë' })
 
@@ -112,6 +93,14 @@ describe('joining', () => {
     expect(screen.getByRole('alert')).toHaveTextContent('Enter a name.')
   })
 
+  test('states the limit beside a name of 31 characters', async () => {
+    const { user } = await openInvitation(await server.createEvent())
+
+    await joinAs({ user, name: 'a'.repeat(31) })
+
+    expect(screen.getByRole('alert')).toHaveTextContent(/up to 30 characters/)
+  })
+
   test('keeps the name when the request fails', async () => {
     const { user } = await openInvitation(await server.createEvent())
     network.intercept(/POST \/invitations/, 'fail')
@@ -125,7 +114,7 @@ describe('joining', () => {
   test('says beforehand that a host_only album is private', async () => {
     await openInvitation(await server.createEvent({ visibility: 'host_only' }))
 
-    expect(await screen.findByText(/Only the host will see this album/)).toBeOnTheScreen()
+    expect(await screen.findByText(/Only the host will see the photos/)).toBeOnTheScreen()
   })
 
   test('links to the privacy policy', async () => {
@@ -139,17 +128,17 @@ describe('joining', () => {
   test('takes no guest slot when the camera is denied', async () => {
     const { event } = await openWithDeniedCamera()
 
-    expect(await listGuests(event)).toEqual([])
+    expect(await listGuests(server, event)).toEqual([])
   })
 
   test('joins with the typed name on a retry after the camera is allowed', async () => {
     const { event, user, camera } = await openWithDeniedCamera()
     camera.setAccessError(null)
 
-    await user.press(await findButton('Try again'))
+    await pressButton(user, 'Try again')
 
     await findShotsLeft(16)
-    expect(await listGuests(event)).toMatchObject([{ display_name: 'Zoë' }])
+    expect(await listGuests(server, event)).toMatchObject([{ display_name: 'Zoë' }])
   })
 })
 
@@ -183,7 +172,7 @@ describe('an event that cannot be joined', () => {
     const event = await server.createEvent()
     network.setReachable(false)
     await openInvitation(event)
-    await findHeading('No connection')
+    await findHeading('We can’t reach Unspool')
 
     await phone.setOnline(true)
 
@@ -191,76 +180,36 @@ describe('an event that cannot be joined', () => {
   })
 })
 
-describe('back to your roll', () => {
-  test('a link restores the roll with 11 shots left and takes no second slot', async () => {
-    const { event, path } = await createRecoveryLink({ shotCount: 5 })
-
-    await renderApp({ path })
-
-    await findShotsLeft(11)
-    expect(await listGuests(event)).toHaveLength(1)
-  })
-
-  test('a link pasted into the code field restores the roll', async () => {
-    const { url } = await createRecoveryLink({ shotCount: 1 })
-
-    await submitCode(url)
-
-    expect(await findShotsLeft(15)).toBeOnTheScreen()
-  })
-
-  test('a link can be retried after a network failure', async () => {
-    const { path } = await createRecoveryLink({ shotCount: 1 })
-    const restoreNetwork = network.intercept(/POST .*recoveries/, 'fail')
-    const { user } = await renderApp({ path })
-    const retryButton = await findButton('Try again')
-    restoreNetwork()
-
-    await user.press(retryButton)
-
-    expect(await findShotsLeft(15)).toBeOnTheScreen()
-  })
-
-  test('an expired link is explained instead of showing Join', async () => {
+describe('a device token that cannot be stored', () => {
+  // The storage mock's methods are Jest mocks.
+  async function openWithFailingStorage () {
     const event = await server.createEvent()
+    const setItem = AsyncStorage.setItem.getMockImplementation()
+    const restoreStorage = () => AsyncStorage.setItem.mockImplementation(setItem)
+    AsyncStorage.setItem.mockImplementation(async (key, value) => {
+      if (key === 'device-token') throw new Error('The disk is full')
+      return setItem(key, value)
+    })
+    try {
+      const app = await openInvitation(event)
+      await findHeading('We can’t keep your roll')
+      return app
+    } finally {
+      restoreStorage()
+    }
+  }
 
-    await renderApp({ path: `/j/${event.join_code}#recover=${'a'.repeat(43)}` })
+  test('is never sent to the server', async () => {
+    await openWithFailingStorage()
 
-    expect(await screen.findByText(/already used or has run out/)).toBeOnTheScreen()
+    expect(network.findRequests(/invitations/)).toEqual([])
   })
 
-  test('My roll shares a new link', async () => {
-    const { event, user, services } = await openAsGuest(server)
-    await user.press(await findButton('My roll'))
-    await user.press(await findButton('Open my roll elsewhere'))
+  test('leads to Join on a retry once storage works', async () => {
+    const { user } = await openWithFailingStorage()
 
-    await user.press(await screen.findByRole('button', { name: 'Share link', disabled: false }))
+    await pressButton(user, 'Try again')
 
-    expect(services.sharing.sharedItems).toMatchObject([
-      { url: expect.stringContaining(`${event.join_url}#recover=`) }
-    ])
-  })
-})
-
-describe('joined events', () => {
-  test('are on the first screen after an offline restart, and open the camera', async () => {
-    const { restart } = await openAsGuest(server, { name: 'Picos weekend', shotCount: 2 })
-    await findShotsLeft(14)
-    network.setReachable(false)
-
-    const { user } = await restart({ path: undefined })
-    await user.press(await findButton('Picos weekend, 14 shots left'))
-
-    expect(await findButton('Take photo')).toBeOnTheScreen()
-  })
-
-  test('leave out an invitation that was only viewed', async () => {
-    const { user } = await openInvitation(await server.createEvent())
-    await screen.findByLabelText('Your name')
-
-    await user.press(await findButton('Back'))
-
-    await screen.findByLabelText('Email')
-    expect(screen.queryByText('Your rolls')).toBeNull()
+    expect(await screen.findByLabelText('Your name')).toBeOnTheScreen()
   })
 })

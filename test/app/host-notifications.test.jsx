@@ -12,7 +12,7 @@ import { setUpServer } from './support/server.js'
 const server = setUpServer()
 
 // The server clock estimate is off by one response's latency.
-const closeToTime = time => expect.closeTo(Date.parse(time), -4)
+const expectTimeNear = time => expect.closeTo(Date.parse(time), -4)
 
 async function renderWithScheduledReveal () {
   const { event } = await createAlbum(server)
@@ -46,7 +46,7 @@ test('schedules a notification for reveal_at', async () => {
   const { event, notifications } = await renderWithScheduledReveal()
 
   expect(notifications.getScheduled()).toMatchObject([
-    { eventId: event.id, timestamp: closeToTime(event.reveal_at) }
+    { eventId: event.id, timestamp: expectTimeNear(event.reveal_at) }
   ])
 })
 
@@ -56,7 +56,7 @@ test('moves the notification when reveal_at changes', async () => {
 
   await server.updateEvent(event, { ends_at: endsAt })
 
-  await waitFor(() => expect(notifications.getScheduled()[0].timestamp).toEqual(closeToTime(endsAt)))
+  await waitFor(() => expect(notifications.getScheduled()[0].timestamp).toEqual(expectTimeNear(endsAt)))
 })
 
 test('cancels the notification when the event is deleted', async () => {

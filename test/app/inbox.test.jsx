@@ -1,19 +1,20 @@
 import { expect, test } from '@jest/globals'
 import { screen, waitFor } from '@testing-library/react-native'
 
-import { createAlbum, findButton, renderAlbum } from './support/album.js'
+import { createAlbum, openAlbum } from './support/album.js'
+import { findButton, pressButton } from './support/controls.js'
 import { network } from './support/network.js'
 import { renderApp } from './support/render-app.jsx'
 import { setUpServer } from './support/server.js'
 
 const server = setUpServer()
 
-const renderInbox = host => renderApp({ host, path: '/inbox' })
+const openInbox = host => renderApp({ host, path: '/inbox' })
 
 const listItems = async host => (await server.request(host, 'GET', '/inbox')).body.items
 
 test('has an empty state', async () => {
-  await renderInbox(await server.createHost())
+  await openInbox(await server.createHost())
 
   expect(await screen.findByText('Nothing yet')).toBeOnTheScreen()
 })
@@ -21,7 +22,7 @@ test('has an empty state', async () => {
 test('shows a skeleton while loading', async () => {
   network.intercept(/GET \/inbox/, 'hang')
 
-  await renderInbox(await server.createHost())
+  await openInbox(await server.createHost())
 
   expect(screen.getByRole('progressbar', { name: 'Loading' })).toBeOnTheScreen()
 })
@@ -29,14 +30,14 @@ test('shows a skeleton while loading', async () => {
 test('offers a retry after an error', async () => {
   network.intercept(/GET \/inbox/, { status: 429, body: { error: { code: 'rate_limited' } } })
 
-  await renderInbox(await server.createHost())
+  await openInbox(await server.createHost())
 
   expect(await findButton('Try again')).toBeOnTheScreen()
 })
 
 test('shows a reveal live, as an unread item and a tab badge', async () => {
   const { event } = await createAlbum(server)
-  await renderInbox(event.host)
+  await openInbox(event.host)
   await screen.findByText('Nothing yet')
 
   await server.revealEvent(event)
@@ -46,18 +47,18 @@ test('shows a reveal live, as an unread item and a tab badge', async () => {
 })
 
 test('an item opens its album', async () => {
-  const { user } = await renderInbox((await createAlbum(server, { isRevealed: true })).event.host)
+  const { user } = await openInbox((await createAlbum(server, { isRevealed: true })).event.host)
 
-  await user.press(await findButton(/Your album is ready/))
+  await pressButton(user, /Your album is ready/)
 
   expect(await screen.findByText('3 photos by 1 guest')).toBeOnTheScreen()
 })
 
 test('an opened item is read after going back', async () => {
-  const { user } = await renderInbox((await createAlbum(server, { isRevealed: true })).event.host)
+  const { user } = await openInbox((await createAlbum(server, { isRevealed: true })).event.host)
 
-  await user.press(await findButton(/Your album is ready/))
-  await user.press(await findButton('Back'))
+  await pressButton(user, /Your album is ready/)
+  await pressButton(user, 'Back')
 
   expect(await findButton(/^Your album is ready/)).toBeOnTheScreen()
 })
@@ -66,7 +67,7 @@ test('opening the album directly marks its waiting item as read', async () => {
   const { event } = await createAlbum(server, { isRevealed: true })
   await waitFor(async () => expect(await listItems(event.host)).toMatchObject([{ read: false }]))
 
-  await renderAlbum(event)
+  await openAlbum(event)
 
   await waitFor(async () => expect(await listItems(event.host)).toMatchObject([{ read: true }]))
 })
@@ -79,7 +80,7 @@ test('shows a payment with its tier', async () => {
     body: { store: 'app_store', receipt: `dev-receipt:${payment.id}` }
   })
 
-  await renderInbox(event.host)
+  await openInbox(event.host)
 
   expect(await findButton(/Payment received\. Picos weekend · 25 guests/)).toBeOnTheScreen()
 })
@@ -87,9 +88,9 @@ test('shows a payment with its tier', async () => {
 test('a report opens the reported photo', async () => {
   const { event, photos } = await createAlbum(server, { reveal_mode: 'instant' })
   await server.request(await server.joinGuest(event), 'POST', `/photos/${photos[1].id}/reports`)
-  const { user } = await renderInbox(event.host)
+  const { user } = await openInbox(event.host)
 
-  await user.press(await findButton(/A guest reported a photo/))
+  await pressButton(user, /A guest reported a photo/)
 
   expect(await screen.findByText('02 / 03')).toBeOnTheScreen()
 })

@@ -3,7 +3,8 @@ import { screen, waitFor } from '@testing-library/react-native'
 
 import { formatDateTime } from '#shared/time-format.js'
 
-import { createAlbum, findButton, findTiles, renderAlbum } from './support/album.js'
+import { createAlbum, findTiles, openAlbum } from './support/album.js'
+import { findButton, pressButton } from './support/controls.js'
 import { network } from './support/network.js'
 import { phone } from './support/phone.js'
 import { setUpServer } from './support/server.js'
@@ -12,15 +13,15 @@ const server = setUpServer()
 
 async function openFirstPhoto (options) {
   const album = await createAlbum(server, options)
-  const app = await renderAlbum(album.event)
+  const app = await openAlbum(album.event)
   await app.user.press((await findTiles())[0])
   await screen.findByLabelText('Photo viewer')
   return { ...album, ...app }
 }
 
 async function deleteCurrentPhoto (user) {
-  await user.press(await findButton('Delete'))
-  await user.press(await findButton('Delete photo'))
+  await pressButton(user, 'Delete')
+  await pressButton(user, 'Delete photo')
 }
 
 test('shows the taker, time and look', async () => {
@@ -40,7 +41,7 @@ test('offers neither Save nor Share before unlock', async () => {
 test('moves to the next photo', async () => {
   const { user } = await openFirstPhoto()
 
-  await user.press(await findButton('Next photo'))
+  await pressButton(user, 'Next photo')
 
   expect(await screen.findByText('02 / 03')).toBeOnTheScreen()
 })
@@ -48,7 +49,7 @@ test('moves to the next photo', async () => {
 test('saves the original to the photo library', async () => {
   const { user, services, photos } = await openFirstPhoto({ isRevealed: true })
 
-  await user.press(await findButton('Save to Photos'))
+  await pressButton(user, 'Save to Photos')
 
   expect(await screen.findByText('Saved to Photos')).toBeOnTheScreen()
   expect(network.findRequests(/original/)).toMatchObject([{ path: `/photos/${photos[0].id}/original` }])
@@ -59,7 +60,7 @@ test('explains a denied photo library permission', async () => {
   const { user, services } = await openFirstPhoto({ isRevealed: true })
   services.photoLibrary.setPermitted(false)
 
-  await user.press(await findButton('Save to Photos'))
+  await pressButton(user, 'Save to Photos')
 
   expect(await screen.findByText(/isn’t allowed to add to your photos/)).toBeOnTheScreen()
 })
@@ -67,7 +68,7 @@ test('explains a denied photo library permission', async () => {
 test('shares the original as a JPEG file', async () => {
   const { user, services } = await openFirstPhoto({ isRevealed: true })
 
-  await user.press(await findButton('Share'))
+  await pressButton(user, 'Share')
 
   await waitFor(() => expect(services.sharing.sharedItems).toEqual([
     { path: expect.stringMatching(/^\/cache\/.*\.jpg$/), type: 'image/jpeg' }
@@ -112,7 +113,7 @@ test('Android back closes the viewer and stays on the album', async () => {
 test('opens the photo that the link names', async () => {
   const { event, photos } = await createAlbum(server)
 
-  await renderAlbum(event, `?photo=${photos[2].id}`)
+  await openAlbum(event, `?photo=${photos[2].id}`)
 
   expect(await screen.findByText('03 / 03')).toBeOnTheScreen()
 })
@@ -121,7 +122,7 @@ test('says when the linked photo was deleted', async () => {
   const { event, photos } = await createAlbum(server)
   await server.deletePhoto(event, photos[2])
 
-  await renderAlbum(event, `?photo=${photos[2].id}`)
+  await openAlbum(event, `?photo=${photos[2].id}`)
 
   expect(await screen.findByText('That photo is no longer in the album.')).toBeOnTheScreen()
 })

@@ -1,7 +1,7 @@
 import { expect, test } from '@jest/globals'
 import { screen, waitFor } from '@testing-library/react-native'
 
-import { pressButton } from './support/host-screens.js'
+import { pressButton } from './support/controls.js'
 import { network } from './support/network.js'
 import { phone } from './support/phone.js'
 import { startPurchase } from './support/purchases.js'

@@ -1,7 +1,10 @@
 import { expect, test } from '@jest/globals'
 import { screen } from '@testing-library/react-native'
 
-import { openDashboard, pickDateTime, pressButton, selectOption } from './support/host-screens.js'
+import { formatDateTime } from '#shared/time-format.js'
+
+import { findButton, findHeading, pickDateTime, pressButton, selectOption } from './support/controls.js'
+import { openDashboard } from './support/dashboard.js'
 import { network } from './support/network.js'
 import { setUpServer } from './support/server.js'
 
@@ -12,7 +15,7 @@ async function openSection ({ section, ...rules }) {
   const { user } = await openDashboard(event)
   await pressButton(user, 'Rules')
   await pressButton(user, new RegExp(`^${section}`))
-  await screen.findByRole('button', { name: 'Save' })
+  await findButton('Save')
   return { event, user }
 }
 
@@ -70,14 +73,23 @@ test('moves the default look when it is no longer allowed', async () => {
   expect(await server.getEvent(event)).toMatchObject({ allowed_looks: ['normal', 'bw'], default_look: 'normal' })
 })
 
-test('asks before a change to instant shows the photos', async () => {
-  const { event, user } = await openSection({ section: 'Reveal' })
+test('asks before it sends a change to instant', async () => {
+  const { user } = await openSection({ section: 'Reveal' })
   await selectOption(user, 'Instantly')
 
   await pressButton(user, 'Save')
-  expect((await server.getEvent(event)).is_unlocked).toBe(false)
+
+  await findHeading('Show photos now?')
+  expect(network.findRequests(/PATCH/)).toEqual([])
+})
+
+test('a confirmed change to instant unlocks the album', async () => {
+  const { event, user } = await openSection({ section: 'Reveal' })
+  await selectOption(user, 'Instantly')
+  await pressButton(user, 'Save')
 
   await pressButton(user, 'Show the photos')
+
   await screen.findByText('Rules saved')
   expect((await server.getEvent(event)).is_unlocked).toBe(true)
 })
@@ -110,4 +122,13 @@ test('shows the rules read-only after the end', async () => {
 
   expect(await screen.findByText('16 shots each')).toBeOnTheScreen()
   expect(screen.queryByRole('button', { name: /^Shots/ })).toBeNull()
+})
+
+test('shows the actual reveal time after Reveal now', async () => {
+  const event = await server.revealEvent(await server.createEvent({ reveal_mode: 'delayed' }))
+  const { user } = await openDashboard(event)
+
+  await pressButton(user, 'Rules')
+
+  expect(await screen.findByText(`${formatDateTime(event.reveal_at)}, for guests and you`)).toBeOnTheScreen()
 })

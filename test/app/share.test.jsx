@@ -2,7 +2,7 @@ import { expect, test } from '@jest/globals'
 import { screen, waitFor } from '@testing-library/react-native'
 import { Buffer } from 'node:buffer'
 
-import { pressButton } from './support/host-screens.js'
+import { pressButton } from './support/controls.js'
 import { network } from './support/network.js'
 import { renderApp } from './support/render-app.jsx'
 import { setUpServer } from './support/server.js'

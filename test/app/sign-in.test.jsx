@@ -1,10 +1,11 @@
 import { describe, expect, jest, test } from '@jest/globals'
-import { screen } from '@testing-library/react-native'
+import { fireEvent, screen } from '@testing-library/react-native'
 import { randomUUID } from 'node:crypto'
 import { AccessibilityInfo } from 'react-native'
 
 import { MINUTE_MS } from '#shared/time-format.js'
 
+import { findButton, pressButton } from './support/controls.js'
 import { network } from './support/network.js'
 import { renderApp } from './support/render-app.jsx'
 import { setUpServer } from './support/server.js'
@@ -15,7 +16,7 @@ const createEmail = () => `${randomUUID()}@example.com`
 
 async function submitEmail ({ user, email }) {
   await user.paste(await screen.findByLabelText('Email'), email)
-  await user.press(screen.getByRole('button', { name: 'Email me a code' }))
+  await pressButton(user, 'Email me a code')
 }
 
 async function openCodeStep () {
@@ -44,6 +45,18 @@ describe('email step', () => {
 
     expect(AccessibilityInfo.announceForAccessibility)
       .toHaveBeenCalledWith(expect.stringContaining('Enter an email address'))
+  })
+
+  test('a double tap requests one code', async () => {
+    const { user } = await renderApp()
+    await user.paste(await screen.findByLabelText('Email'), createEmail())
+    const button = await findButton('Email me a code')
+
+    fireEvent.press(button)
+    fireEvent.press(button)
+
+    await screen.findByLabelText('Code')
+    expect(network.findRequests(/auth\/code/)).toHaveLength(1)
   })
 
   test('trims and lower-cases the address', async () => {
@@ -129,7 +142,7 @@ describe('code step', () => {
     await screen.findByText(/We can’t reach Unspool/)
 
     network.setReachable(true)
-    await user.press(screen.getByRole('button', { name: 'Sign in' }))
+    await pressButton(user, 'Sign in')
 
     expect(await screen.findByText('No events yet')).toBeOnTheScreen()
   })
@@ -137,7 +150,7 @@ describe('code step', () => {
   test('signs in with a resent code', async () => {
     const { user, codeField, email } = await openCodeStep()
 
-    await user.press(screen.getByRole('button', { name: 'Send a new code' }))
+    await pressButton(user, 'Send a new code')
     await screen.findByText('A new code is on its way')
     await user.paste(codeField, await server.mailbox.getSignInCode(email))
 
@@ -147,7 +160,7 @@ describe('code step', () => {
   test('returns to the email step with the address filled in', async () => {
     const { user, email } = await openCodeStep()
 
-    await user.press(screen.getByRole('button', { name: 'Use another address' }))
+    await pressButton(user, 'Use another address')
 
     expect(screen.getByLabelText('Email')).toHaveDisplayValue(email)
   })

@@ -4,7 +4,8 @@ import { screen, waitFor } from '@testing-library/react-native'
 import { listTestShots } from '#app/components/camera/test-shot-storage.js'
 
 import { createCameraFakes } from './support/camera.js'
-import { findButton, findHeading, findShutter } from './support/guest.js'
+import { findButton, findHeading, pressButton, selectOption } from './support/controls.js'
+import { findShutter } from './support/guest.js'
 import { network } from './support/network.js'
 import { renderApp } from './support/render-app.jsx'
 import { setUpServer } from './support/server.js'
@@ -21,9 +22,9 @@ const waitForStoredShot = () => waitFor(async () => expect(await listTestShots()
 
 async function openGalleryWithShot () {
   const app = await openTestCamera()
-  await app.user.press(await findShutter())
+  await pressButton(app.user, 'Take photo')
   await waitForStoredShot()
-  await app.user.press(await findButton('Test shots'))
+  await pressButton(app.user, 'Test shots')
   return { ...app, shotButton: await findButton(/^Test shot, Retro/) }
 }
 
@@ -41,7 +42,7 @@ test('applies the selected look to the viewfinder', async () => {
   const { user, services } = await openTestCamera()
   await findShutter()
 
-  await user.press(screen.getByRole('radio', { name: 'Black and white' }))
+  await selectOption(user, 'Black and white')
 
   expect(services.camera.getOpenViewfinder().look).toBe('bw')
 })
@@ -49,7 +50,7 @@ test('applies the selected look to the viewfinder', async () => {
 test('switches to the front camera', async () => {
   const { user, services } = await openTestCamera()
 
-  await user.press(await findButton('Switch camera'))
+  await pressButton(user, 'Switch camera')
 
   expect(services.camera.getOpenViewfinder().facing).toBe('front')
 })
@@ -64,7 +65,7 @@ test('lists a test shot after a restart', async () => {
   const { restart } = await openGalleryWithShot()
 
   const { user } = await restart()
-  await user.press(await findButton('Test shots'))
+  await pressButton(user, 'Test shots')
 
   expect(await findButton(/^Test shot, Retro/)).toBeOnTheScreen()
 })
@@ -73,8 +74,8 @@ test('gives a photo from the phone’s own camera the chosen look', async () => 
   const { user } = await openTestCamera()
   await findShutter()
 
-  await user.press(await findButton('Phone camera'))
-  await user.press(await findButton('Test shots'))
+  await pressButton(user, 'Phone camera')
+  await pressButton(user, 'Test shots')
 
   expect(await findButton(/^Test shot, Retro/)).toBeOnTheScreen()
 })
@@ -84,7 +85,7 @@ test('adds nothing when the phone’s own camera is cancelled', async () => {
   services.imagePicker.setCancelling(true)
   await findShutter()
 
-  await user.press(await findButton('Phone camera'))
+  await pressButton(user, 'Phone camera')
 
   await findShutter()
   expect(services.files.listAllPaths()).toEqual([])
@@ -95,7 +96,7 @@ test('shows one shot in another look', async () => {
   await user.press(shotButton)
   const retroUri = getComparedUri()
 
-  await user.press(screen.getByRole('radio', { name: 'Black and white' }))
+  await selectOption(user, 'Black and white')
 
   expect(getComparedUri()).not.toBe(retroUri)
 })
@@ -103,9 +104,9 @@ test('shows one shot in another look', async () => {
 test('deletes a test shot with its files', async () => {
   const { user, services, shotButton } = await openGalleryWithShot()
   await user.press(shotButton)
-  await user.press(await findButton('Delete'))
+  await pressButton(user, 'Delete')
 
-  await user.press(await findButton('Delete shot'))
+  await pressButton(user, 'Delete shot')
 
   await findHeading('No test shots yet')
   expect(services.files.listAllPaths()).toEqual([])
@@ -115,7 +116,7 @@ test('reports a shot that does not fit in storage', async () => {
   const { user, services } = await openTestCamera()
   services.files.setFreeBytes(0)
 
-  await user.press(await findShutter())
+  await pressButton(user, 'Take photo')
 
   expect(await screen.findByText(/didn’t save/)).toBeOnTheScreen()
 })
@@ -133,7 +134,7 @@ test('deletes the test shots at sign-out', async () => {
 test('opens Settings when the camera is denied', async () => {
   const { user, services } = await openTestCamera({ accessError: 'camera_denied' })
 
-  await user.press(await findButton('Open Settings'))
+  await pressButton(user, 'Open Settings')
 
   expect(services.camera.settingsOpenCount).toBe(1)
 })

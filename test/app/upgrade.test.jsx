@@ -4,7 +4,7 @@ import { Linking } from 'react-native'
 
 import { createFakeBilling } from '#dev/fakes/billing.js'
 
-import { pressButton } from './support/host-screens.js'
+import { findButton, findHeading, pressButton, selectOption } from './support/controls.js'
 import { network } from './support/network.js'
 import { openUpgradePage, startPurchase } from './support/purchases.js'
 import { setUpServer } from './support/server.js'
@@ -30,7 +30,7 @@ describe('sizes', () => {
 
     await openUpgradePage({ event: await server.createEvent(), billing })
 
-    expect(await screen.findByRole('button', { name: 'Pay 5,99 €' })).toBeEnabled()
+    expect(await findButton('Pay 5,99 €')).toBeEnabled()
   })
 
   test('says that prices are in US dollars when the store does not answer', async () => {
@@ -61,6 +61,16 @@ describe('sizes', () => {
     expect(screen.queryByRole('radio')).toBeNull()
   })
 
+  test('offers nothing once the event is deleted', async () => {
+    const event = await server.createEvent()
+    await openUpgradePage({ event })
+    await findButton('Pay $4.99')
+
+    await server.request(event.host, 'DELETE', `/events/${event.id}`)
+
+    expect(await findHeading('This event is gone')).toBeOnTheScreen()
+  })
+
   test('warns that an ended event takes no new guests', async () => {
     const event = await server.createEvent()
     await server.endEvent(event)
@@ -75,7 +85,7 @@ describe('purchase', () => {
   test('raises the event to the selected tier', async () => {
     const event = await server.createEvent({ tier: 25 })
     const { user } = await openUpgradePage({ event })
-    await user.press(await screen.findByRole('radio', { name: /Up to 150 guests/ }))
+    await selectOption(user, /Up to 150 guests/)
 
     await pressButton(user, 'Pay $30.00')
 
@@ -88,7 +98,7 @@ describe('purchase', () => {
 
     await startPurchase({ event: await server.createEvent(), billing })
 
-    expect(await screen.findByRole('button', { name: 'Paying' })).toBeDisabled()
+    expect(await findButton('Paying')).toBeDisabled()
   })
 
   test.each([

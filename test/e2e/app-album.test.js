@@ -6,15 +6,13 @@ import { HOUR_MS, MINUTE_MS, SECOND_MS } from '#shared/time-format.js'
 
 import { buildExport, readArchive } from '../../server/test/support/archives.js'
 import {
-  dragFingers, getTiles, openAlbum, scrollGrid, swipeLeft, waitForImages
+  dragFingers, getTiles, MAX_BLURRED_WIDTH, openAlbum, scrollGrid, swipeLeft, waitForImages
 } from './support/album-driver.js'
 import { pressButton, waitForText } from './support/app-driver.js'
 import { createEnvironment } from './support/environment.js'
 import {
   getRollItems, getShotsLeft, joinAsGuest, openRoll, takeShots, waitForAllSent
 } from './support/guest-driver.js'
-
-const MAX_BLURRED_WIDTH = 32
 
 async function shootInBrowser ({ openGuestPage, event, shotCount }) {
   const page = await openGuestPage({ url: event.join_url })

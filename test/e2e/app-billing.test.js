@@ -32,29 +32,22 @@ test('acceptance check 10: a successful payment raises a draft to tier 25', asyn
   assert.equal((await server.getEvent(event)).tier, 25)
 })
 
-test('acceptance check 10: a failed payment leaves tier 5', async t => {
-  const { server, openApp } = await createEnvironment(t)
-  const event = await server.createEvent({ state: 'draft' })
+for (const { outcome, title, dismissLabel } of [
+  { outcome: 'failure', title: 'Payment didn’t go through', dismissLabel: 'Keep 5 guests' },
+  { outcome: 'timeout', title: 'The store took too long', dismissLabel: 'Not now' }
+]) {
+  test(`acceptance check 10: a payment ${outcome} leaves tier 5`, async t => {
+    const { server, openApp } = await createEnvironment(t)
+    const event = await server.createEvent({ state: 'draft' })
 
-  const app = await buyTier25({ openApp, event, outcome: 'failure' })
-  await waitForHeading(app, 'Payment didn’t go through')
-  await pressButton(app, 'Keep 5 guests')
+    const app = await buyTier25({ openApp, event, outcome })
+    await waitForHeading(app, title)
+    await pressButton(app, dismissLabel)
 
-  await waitForDashboardTier(app, 5)
-  assert.equal((await server.getEvent(event)).tier, 5)
-})
-
-test('acceptance check 10: a timed-out payment leaves tier 5', async t => {
-  const { server, openApp } = await createEnvironment(t)
-  const event = await server.createEvent({ state: 'draft' })
-
-  const app = await buyTier25({ openApp, event, outcome: 'timeout' })
-  await waitForHeading(app, 'The store took too long')
-  await pressButton(app, 'Not now')
-
-  await waitForDashboardTier(app, 5)
-  assert.equal((await server.getEvent(event)).tier, 5)
-})
+    await waitForDashboardTier(app, 5)
+    assert.equal((await server.getEvent(event)).tier, 5)
+  })
+}
 
 test('the wizard creates an event at the paid tier', async t => {
   const { server, openApp } = await createEnvironment(t)

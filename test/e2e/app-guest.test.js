@@ -6,8 +6,10 @@ import { LOOK_IDS } from '#shared/looks/catalog.js'
 import { JPEG_QUALITY } from '#shared/looks/geometry.js'
 
 import { openLookRenderer } from '../../cli/look-rendering.js'
-import { joinInApp, openEventInApp, takeShotInApp } from './support/app-guest-driver.js'
+import { pressButton } from './support/app-driver.js'
+import { openEventInApp, takeShotInApp } from './support/app-guest-driver.js'
 import { createEnvironment } from './support/environment.js'
+import { submitJoinForm } from './support/guest-driver.js'
 
 async function getMeanDifference (firstImage, secondImage) {
   const [first, second] = await Promise.all(
@@ -26,7 +28,7 @@ test('a guest joins in the app, shoots offline, and saves a photo after the reve
   const event = await server.createEvent()
   const page = await openEventInApp({ openApp, event })
 
-  await joinInApp(page, 'Zoë')
+  await submitJoinForm(page, 'Zoë')
   await takeShotInApp(page, { expectedShotsLeft: 15 })
   await page.context().setOffline(true)
   await takeShotInApp(page, { expectedShotsLeft: 14 })
@@ -35,7 +37,7 @@ test('a guest joins in the app, shoots offline, and saves a photo after the reve
   await server.revealEvent(event)
   await page.getByRole('tab', { name: 'Everyone 2' }).waitFor()
   await page.getByRole('button', { name: /Zoë/ }).first().click()
-  await page.getByRole('button', { name: 'Save to Photos' }).click()
+  await pressButton(page, 'Save to Photos')
   await page.getByRole('button', { name: 'Saved' }).waitFor()
 
   assert.equal((await server.getEvent(event)).photo_count, 2)

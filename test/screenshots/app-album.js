@@ -3,15 +3,16 @@ import { durationsMs } from '#shared/tokens.js'
 import { getTiles, openAlbum, scrollGrid, waitForImages } from '#test/e2e/support/album-driver.js'
 import { pressButton } from '#test/e2e/support/app-driver.js'
 
+import {
+  abortRequest, ignoreRequest, LONG_EVENT_NAME, reloadWithRoute, withButtonPresses, withSteps
+} from './support/app-scenarios.js'
 import { withLargeText } from './support/large-text.js'
 
-const LONG_EVENT_NAME = 'Noël & Žofia’s very long weekend in the Picos de Europa 🥂🎉'
 const LONG_GUEST_NAME = 'Wolfeschlegelsteinhausenberger'
 const GUEST_NAMES = ['Zoë', 'Arjun', 'Uncle Rob', '佐藤', '👩🏾‍🌾 Gran']
 const REVEAL_DURATION_MS = 1500
 
-// Also finds the text of a sheet, which is outside the screen.
-function waitForText (app, text) {
+function waitForSheetOrScreenText (app, text) {
   return app.getByText(text).last().waitFor()
 }
 
@@ -50,11 +51,11 @@ async function showAfterPressing (environment, { buttonNames, expectedText, prep
   await prepare?.(app)
   for (const name of buttonNames) {
     // A click during the sheet's resize would scroll its clipped container.
-    await waitForText(app, new RegExp(`^${name}$`))
+    await waitForSheetOrScreenText(app, new RegExp(`^${name}$`))
     await app.waitForTimeout(2 * durationsMs.geometry)
     await pressButton(app, name)
   }
-  await waitForText(app, expectedText)
+  await waitForSheetOrScreenText(app, expectedText)
   return app
 }
 
@@ -68,7 +69,7 @@ async function showGuest ({ server, openApp }, options = {}) {
   const event = await createAlbum(server, { guestCount: 1, names: ['Arjun'], ...options })
   const { body: { guests: [guest] } } = await server.request(event.host, 'GET', `/events/${event.id}/guests`)
   const app = await openApp({ token: event.host.token, path: `/events/${event.id}/guests/${guest.id}` })
-  await waitForText(app, /^Joined/)
+  await waitForSheetOrScreenText(app, /^Joined/)
   return app
 }
 
@@ -93,45 +94,32 @@ async function showInbox ({ server, openApp }, { name = 'Picos weekend' } = {}) 
   return app
 }
 
-// Reloads with an empty query cache, so that the routed request decides what shows.
-async function reloadWithRoute (app, { url, handler }) {
-  await app.route(url, handler)
-  await app.addInitScript(() => window.localStorage.removeItem('query-cache'))
-  await app.reload()
-  return app
-}
-
-const hang = () => {}
-const abort = route => route.abort()
-
 function routeExport (app, json) {
   const headers = { 'Access-Control-Allow-Origin': '*' }
   return app.route('**/export', route => route.fulfill({ json, headers }))
 }
 
 // Lets `requestCount` requests through, and leaves the rest without a response.
-function stallAfter (app, { url, requestCount }) {
+function ignoreRequestsAfter (app, { url, requestCount }) {
   let remainingCount = requestCount
   return app.route(url, route => remainingCount-- > 0 && route.continue())
 }
 
-async function afterText (appPromise, text) {
-  const app = await appPromise
-  await waitForText(app, text)
-  return app
-}
+const withText = (arrange, text) => withSteps(arrange, app => waitForSheetOrScreenText(app, text))
 
-async function afterPress (appPromise, name) {
-  const app = await appPromise
-  await pressButton(app, name)
-  return app
-}
+const withOfflineNetwork = arrange =>
+  withText(withSteps(arrange, app => app.context().setOffline(true)), /Reconnecting/)
 
-async function afterDisconnect (appPromise) {
-  const app = await appPromise
-  await app.context().setOffline(true)
-  return afterText(app, /Reconnecting/)
-}
+const withReload = (arrange, route) => withSteps(arrange, app => reloadWithRoute(app, route))
+
+const openRevealedAlbum = environment => showAlbum(environment, { isRevealed: true })
+
+const openEmptyInbox = withText(
+  async ({ server, openApp }) => openApp({ token: (await server.createHost()).token, path: '/inbox' }),
+  'Nothing yet'
+)
+
+const isInboxUrl = url => url.pathname === '/inbox'
 
 const SAVE_ALL = ['Save all', 'Save to Photos']
 const EXPORT = ['Download as one file', 'Download']
@@ -139,11 +127,9 @@ const LONG_NAMES = { name: LONG_EVENT_NAME, names: [LONG_GUEST_NAME] }
 
 export const scenarios = {
   'album-live': environment => showAlbum(environment),
-  async 'album-developing' ({ server, openApp }) {
-    const event = await createAlbum(server, {})
-    await server.endEvent(event)
-    return afterText(openAlbum({ openApp, event }), 'Reveal now')
-  },
+  'album-developing': withText(async ({ server, openApp }) => {
+    return openAlbum({ openApp, event: await server.endEvent(await createAlbum(server, {})) })
+  }, 'Reveal now'),
   async 'album-sharpening' ({ server, openApp }) {
     const event = await createAlbum(server, {})
     const app = await openAlbum({ openApp, event })
@@ -157,8 +143,8 @@ export const scenarios = {
     await app.waitForTimeout(REVEAL_DURATION_MS)
     return app
   },
-  'album-revealed': environment => showAlbum(environment, { isRevealed: true }),
-  'album-filter': environment => afterPress(showAlbum(environment, { isRevealed: true }), 'Filter by guest'),
+  'album-revealed': openRevealedAlbum,
+  'album-filter': withButtonPresses(openRevealedAlbum, 'Filter by guest'),
   async 'album-filtered-long-names' (environment) {
     const app = await showAlbum(environment, { isRevealed: true, ...LONG_NAMES })
     await pressButton(app, 'Filter by guest')
@@ -167,7 +153,7 @@ export const scenarios = {
   },
   async 'album-9600' (environment) {
     const app = await showAlbum(environment, { isRevealed: true, guestCount: 300, shotsPerGuest: 32 })
-    await waitForText(app, '9,600 photos by 300 guests')
+    await waitForSheetOrScreenText(app, '9,600 photos by 300 guests')
     await scrollGrid(app, 400_000)
     return app
   },
@@ -176,30 +162,24 @@ export const scenarios = {
     await app.getByRole('button', { name: /Jump to a time/ }).first().click()
     return app
   },
-  'album-empty': async ({ server, openApp }) =>
-    afterText(openAlbum({ openApp, event: await server.createEvent() }), 'No photos yet'),
-  async 'album-empty-revealed' ({ server, openApp }) {
-    const event = await server.revealEvent(await server.createEvent())
-    return afterText(openAlbum({ openApp, event }), 'An empty roll')
-  },
-  async 'album-loading' (environment) {
-    const app = await reloadWithRoute(await showAlbum(environment), { url: '**/photos?*', handler: hang })
-    return afterText(app, 'Picos weekend')
-  },
-  async 'album-error' (environment) {
-    const app = await reloadWithRoute(await showAlbum(environment), { url: '**/photos?*', handler: abort })
-    return afterText(app, 'Try again')
-  },
-  'album-offline': environment => afterDisconnect(showAlbum(environment, { isRevealed: true })),
+  'album-empty': withText(async ({ server, openApp }) => {
+    return openAlbum({ openApp, event: await server.createEvent() })
+  }, 'No photos yet'),
+  'album-empty-revealed': withText(async ({ server, openApp }) => {
+    return openAlbum({ openApp, event: await server.revealEvent(await server.createEvent()) })
+  }, 'An empty roll'),
+  'album-loading': withText(withReload(showAlbum, { url: '**/photos?*', handler: ignoreRequest }), 'Picos'),
+  'album-error': withText(withReload(showAlbum, { url: '**/photos?*', handler: abortRequest }), 'Try again'),
+  'album-offline': withOfflineNetwork(openRevealedAlbum),
 
   viewer: environment => showViewer(environment, { isRevealed: true, tileIndex: 3 }),
   'viewer-locked-long-name': environment => showViewer(environment, LONG_NAMES),
-  'viewer-delete': environment => afterPress(showViewer(environment, { isRevealed: true }), 'Delete'),
+  'viewer-delete': withButtonPresses(environment => showViewer(environment, { isRevealed: true }), 'Delete'),
 
   'save-all-ready': environment =>
     showAfterPressing(environment, { buttonNames: ['Save all'], expectedText: 'Ready to save' }),
   'save-all-saving': environment => showAfterPressing(environment, {
-    prepare: app => stallAfter(app, { url: '**/original', requestCount: 60 }),
+    prepare: app => ignoreRequestsAfter(app, { url: '**/original', requestCount: 60 }),
     buttonNames: SAVE_ALL,
     expectedText: '60 / 252'
   }),
@@ -219,7 +199,7 @@ export const scenarios = {
   'export-ready': environment =>
     showAfterPressing(environment, { buttonNames: ['Download as one file'], expectedText: /^Ready$/ }),
   'export-downloading': environment => showAfterPressing(environment, {
-    prepare: app => stallAfter(app, { url: '**/exports/*', requestCount: 3 }),
+    prepare: app => ignoreRequestsAfter(app, { url: '**/exports/*', requestCount: 3 }),
     buttonNames: EXPORT,
     expectedText: /^17 \/ /
   }),
@@ -239,29 +219,20 @@ export const scenarios = {
     const app = await scenarios['export-ready'](environment)
     environment.server.clock.advance(8 * 24 * HOUR_MS)
     await app.evaluate(() => document.dispatchEvent(new window.Event('visibilitychange')))
-    return afterText(app, 'Link expired')
+    await waitForSheetOrScreenText(app, 'Link expired')
+    return app
   },
 
   guest: environment => showGuest(environment),
   'guest-empty-long-name': environment => showGuest(environment, { shotsPerGuest: 0, ...LONG_NAMES }),
-  'guest-remove': environment => afterPress(showGuest(environment), 'Remove guest'),
-  'guest-recovery': environment =>
-    afterText(afterPress(showGuest(environment), 'Lost roll?'), /works once/),
+  'guest-remove': withButtonPresses(showGuest, 'Remove guest'),
+  'guest-recovery': withText(withButtonPresses(showGuest, 'Lost roll?'), /works once/),
 
   inbox: environment => showInbox(environment),
-  'inbox-offline-long-name': environment =>
-    afterDisconnect(showInbox(environment, { name: LONG_EVENT_NAME })),
-  'inbox-empty': async ({ server, openApp }) =>
-    afterText(openApp({ token: (await server.createHost()).token, path: '/inbox' }), 'Nothing yet'),
-  async 'inbox-loading' (environment) {
-    const app = await scenarios['inbox-empty'](environment)
-    return afterText(reloadWithRoute(app, { url: `${environment.server.url}/inbox`, handler: hang }), 'Inbox')
-  },
-  async 'inbox-error' (environment) {
-    const app = await scenarios['inbox-empty'](environment)
-    await reloadWithRoute(app, { url: `${environment.server.url}/inbox`, handler: abort })
-    return afterText(app, 'Try again')
-  }
+  'inbox-offline-long-name': withOfflineNetwork(environment => showInbox(environment, { name: LONG_EVENT_NAME })),
+  'inbox-empty': openEmptyInbox,
+  'inbox-loading': withText(withReload(openEmptyInbox, { url: isInboxUrl, handler: ignoreRequest }), 'Inbox'),
+  'inbox-error': withText(withReload(openEmptyInbox, { url: isInboxUrl, handler: abortRequest }), 'Try again')
 }
 
 for (const name of [

@@ -1,8 +1,9 @@
-import { openDashboard, pressButton, selectOption } from '../e2e/support/app-driver.js'
-import { advanceToSizeStep, setBillingOutcome } from '../e2e/support/billing-driver.js'
-import { waitForHeading } from '../e2e/support/guest-driver.js'
+import { openDashboard, pressButton } from '#test/e2e/support/app-driver.js'
+import { setBillingOutcome } from '#test/e2e/support/billing-driver.js'
+import { waitForHeading } from '#test/e2e/support/guest-driver.js'
 
-const LONG_NAME = 'Maximiliana & Bartholomew’s wedding weekend in the mountains'
+import { abortRequest, ignoreRequest, LONG_EVENT_NAME } from './support/app-scenarios.js'
+import { withLargeText } from './support/large-text.js'
 
 async function openUpgradePage ({ server, openApp }, { guestCount = 5, ...rules } = {}) {
   const event = await server.createEvent({ name: 'Picos weekend', shots_per_guest: 24, ...rules })
@@ -31,14 +32,6 @@ const createOutcomeScenario = (outcome, title) =>
   createPurchaseScenario({ title, prepare: app => setBillingOutcome(app, outcome) })
 
 export const scenarios = {
-  async 'wizard-size' ({ server, openApp }) {
-    const host = await server.createHost()
-    const app = await openApp({ token: host.token, path: '/events/new' })
-    await advanceToSizeStep(app)
-    await selectOption(app, /Up to 25 guests/)
-    return app
-  },
-
   'upgrade-full': environment => openSizeChoice(environment),
 
   async 'upgrade-localised' (environment) {
@@ -59,7 +52,7 @@ export const scenarios = {
   async 'upgrade-not-loaded' ({ server, openApp }) {
     const event = await server.createEvent()
     const app = await openDashboard({ openApp, event })
-    await app.route('**/offers?*', route => route.abort())
+    await app.route('**/offers?*', abortRequest)
     await pressButton(app, 'Upgrade')
     await app.getByRole('button', { name: 'Try again' }).waitFor()
     return app
@@ -73,7 +66,7 @@ export const scenarios = {
 
   'purchase-paying': createPurchaseScenario({
     title: 'One moment',
-    prepare: app => app.route('**/payments', () => {})
+    prepare: app => app.route('**/payments', ignoreRequest)
   }),
   'purchase-succeeded': createPurchaseScenario({ title: 'Room for 25 guests' }),
   'purchase-cancelled': createOutcomeScenario('cancel', 'Payment cancelled'),
@@ -83,9 +76,9 @@ export const scenarios = {
   'purchase-unavailable': createOutcomeScenario('unavailable', 'The store isn’t available'),
   'purchase-unconfirmed': createPurchaseScenario({
     title: 'Your payment is safe',
-    name: LONG_NAME,
+    name: LONG_EVENT_NAME,
     tier: 150,
-    prepare: app => app.route('**/receipt', route => route.abort())
+    prepare: app => app.route('**/receipt', abortRequest)
   }),
   'purchase-refused': createPurchaseScenario({
     title: 'Payment not confirmed',
@@ -93,4 +86,8 @@ export const scenarios = {
       postData: JSON.stringify({ store: 'app_store', receipt: 'altered' })
     }))
   })
+}
+
+for (const name of ['upgrade-full', 'upgrade-localised', 'upgrade-not-loaded', 'purchase-unconfirmed']) {
+  scenarios[`large-text-${name}`] = withLargeText(scenarios[name])
 }

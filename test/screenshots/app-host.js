@@ -3,18 +3,20 @@ import {
   startWizard, waitForText
 } from '#test/e2e/support/app-driver.js'
 
+import {
+  abortRequest, ignoreRequest, LONG_EVENT_NAME, reloadWithRoute, withButtonPresses, withSteps
+} from './support/app-scenarios.js'
 import { withLargeText } from './support/large-text.js'
 
-const LONG_NAME = 'Maximiliana & Bartholomew’s Midsummer Wedding in the Hills 🥂'
-const DELAYED = { name: 'Picos weekend', shots_per_guest: 24, reveal_mode: 'delayed', reveal_delay_hours: 10 }
+const RULES = { name: 'Picos weekend', shots_per_guest: 24, reveal_mode: 'delayed', reveal_delay_hours: 10 }
 const ROLLS = {
   Zoë: ['cat', 'coffee', 'fig', 'sunset', 'dogs'],
   Arjun: ['mountains'],
   'Uncle Rob': ['wine', 'dandelions']
 }
 
-async function createBusyEvent (server, rules) {
-  const event = await server.createEvent({ ...DELAYED, tier: 25, ...rules })
+async function createEventWithPhotos (server, rules) {
+  const event = await server.createEvent({ ...RULES, tier: 25, ...rules })
   for (const [displayName, images] of Object.entries(ROLLS)) {
     const guest = await server.joinGuest(event, { displayName })
     for (const image of images) await server.addPhoto(guest, { image })
@@ -23,26 +25,18 @@ async function createBusyEvent (server, rules) {
 }
 
 async function createLargeEvent (server) {
-  const event = await server.createEvent({ ...DELAYED, name: LONG_NAME, shots_per_guest: 32, tier: 300 })
+  const event = await server.createEvent({ ...RULES, name: LONG_EVENT_NAME, shots_per_guest: 32, tier: 300 })
   await server.insertPhotos(event, { guestCount: 298, shotsPerGuest: 5 })
   await server.joinGuest(event, { displayName: '👩🏾‍🌾 Gran from the other side' })
   return event
 }
 
-function onShortPhone (arrange) {
+function withShortViewport (arrange) {
   const contextOptions = { viewport: { width: 375, height: 667 } }
   return environment => arrange({
     ...environment,
     openApp: options => environment.openApp({ ...options, insets: '0', contextOptions })
   })
-}
-
-function withSteps (arrange, act) {
-  return async environment => {
-    const app = await arrange(environment)
-    await act(app, environment)
-    return app
-  }
 }
 
 async function openSignIn ({ openApp }) {
@@ -64,19 +58,13 @@ async function openEmptyEvents ({ server, openApp }) {
 
 async function openEvents ({ server, openApp }) {
   const host = await server.createHost()
-  await server.revealEvent(await createBusyEvent(server, { host, name: 'Studio spring lunch', tier: 5 }))
-  await server.createEvent({ host, name: LONG_NAME, state: 'draft' })
-  await createBusyEvent(server, { host })
+  const pastEvent = await createEventWithPhotos(server, { host, name: 'Studio spring lunch', tier: 5 })
+  await server.revealEvent(pastEvent)
+  await server.createEvent({ host, name: LONG_EVENT_NAME, state: 'draft' })
+  await createEventWithPhotos(server, { host })
   const app = await openApp({ token: host.token })
   await waitForText(app, 'Picos weekend')
   return app
-}
-
-/** Reloads without the query cache, with the requests that match `pattern` sent to `handler`. */
-async function reloadWithRoute (app, { pattern, handler }) {
-  await app.addInitScript(() => window.localStorage.removeItem('query-cache'))
-  await app.route(url => pattern.test(url.pathname), handler)
-  await app.reload()
 }
 
 const openStep = stepNumber => withSteps(openEmptyEvents, async app => {
@@ -90,16 +78,12 @@ const openEvent = createEvent => async ({ server, openApp }) => {
   return app
 }
 
-const openLive = openEvent(createBusyEvent)
+const openLive = openEvent(createEventWithPhotos)
 const openLarge = openEvent(createLargeEvent)
 const openDraft = openEvent(server => server.createEvent({ name: 'Sam turns thirty', state: 'draft' }))
-const openEnded = openEvent(async server => server.endEvent(await createBusyEvent(server)))
-const openRevealed = openEvent(async server => server.revealEvent(await createBusyEvent(server)))
+const openEnded = openEvent(async server => server.endEvent(await createEventWithPhotos(server)))
+const openRevealed = openEvent(async server => server.revealEvent(await createEventWithPhotos(server)))
 const openAccount = withSteps(openEmptyEvents, app => app.getByRole('tab', { name: 'Account' }).click())
-
-const press = (...names) => async app => {
-  for (const name of names) await pressButton(app, name)
-}
 
 export const scenarios = {
   'sign-in': openSignIn,
@@ -117,29 +101,29 @@ export const scenarios = {
   events: openEvents,
   'events-empty': openEmptyEvents,
   'events-loading': withSteps(openEmptyEvents, async app => {
-    await reloadWithRoute(app, { pattern: /^\/events$/, handler: () => {} })
+    await reloadWithRoute(app, { url: url => url.pathname === '/events', handler: ignoreRequest })
     await app.getByRole('progressbar').waitFor()
   }),
   'events-error': withSteps(openEmptyEvents, async app => {
-    await reloadWithRoute(app, { pattern: /^\/events$/, handler: route => route.abort() })
+    await reloadWithRoute(app, { url: url => url.pathname === '/events', handler: abortRequest })
     await waitForText(app, 'That didn’t load')
   }),
   'events-offline': withSteps(openEvents, async app => {
-    await app.route('**/me/stream', route => route.abort())
+    await app.route('**/me/stream', abortRequest)
     await app.waitForFunction(() => window.localStorage.getItem('query-cache')?.includes('Picos'))
     await app.reload()
     await waitForText(app, 'Reconnecting')
   }),
 
   'wizard-1-details': openStep(1),
-  'wizard-1-invalid': withSteps(openEmptyEvents, press('Create', 'Continue')),
+  'wizard-1-invalid': withButtonPresses(openEmptyEvents, 'Create', 'Continue'),
   'wizard-2-shots': openStep(2),
   'wizard-3-reveal': openStep(3),
   'wizard-3-delayed': withSteps(openStep(3), app => selectOption(app, 'Some hours after')),
   'wizard-4-looks': openStep(4),
   'wizard-5-size': withSteps(openStep(5), app => selectOption(app, 'Up to 25 guests')),
   'wizard-6-review': openStep(6),
-  'wizard-discard': withSteps(openStep(2), press('Close')),
+  'wizard-discard': withButtonPresses(openStep(2), 'Close'),
 
   'dashboard-draft': openDraft,
   'dashboard-live': openLive,
@@ -148,17 +132,17 @@ export const scenarios = {
   'dashboard-nearly-full': openLarge,
   'dashboard-search': withSteps(openLarge, app => app.getByLabel('Search guests').fill('r')),
   'dashboard-loading': withSteps(openDraft, async app => {
-    await reloadWithRoute(app, { pattern: /^\/events/, handler: () => {} })
+    await reloadWithRoute(app, { url: url => url.pathname.startsWith('/events'), handler: ignoreRequest })
     await app.getByRole('progressbar').waitFor()
   }),
-  'dashboard-go-live': withSteps(openDraft, press('Go live')),
-  'dashboard-end-now': withSteps(openLive, press('End now')),
-  'dashboard-reveal-now': withSteps(openEnded, press('Reveal now')),
-  'dashboard-menu': withSteps(openLive, press('More')),
-  'dashboard-delete': withSteps(openLive, async app => {
-    await press('More', 'Delete event')(app)
-    await app.getByRole('button', { name: 'Delete for good' }).hover()
-  }),
+  'dashboard-go-live': withButtonPresses(openDraft, 'Go live'),
+  'dashboard-end-now': withButtonPresses(openLive, 'End now'),
+  'dashboard-reveal-now': withButtonPresses(openEnded, 'Reveal now'),
+  'dashboard-menu': withButtonPresses(openLive, 'More'),
+  'dashboard-delete': withSteps(
+    withButtonPresses(openLive, 'More', 'Delete event'),
+    app => app.getByText('Try the test camera').waitFor({ state: 'detached' })
+  ),
   async 'dashboard-deleted' ({ server, openApp }) {
     const { token } = await server.createHost()
     const app = await openApp({ token, path: `/events/${crypto.randomUUID()}` })
@@ -166,7 +150,7 @@ export const scenarios = {
     return app
   },
 
-  rules: withSteps(openLive, press('Rules')),
+  rules: withButtonPresses(openLive, 'Rules'),
   'rules-details': withSteps(openLive, app => openRuleSection(app, 'Name and time')),
   'rules-shots': withSteps(openLive, app => openRuleSection(app, 'Shots')),
   'rules-reveal': withSteps(openLive, app => openRuleSection(app, 'Reveal')),
@@ -178,15 +162,15 @@ export const scenarios = {
     await app.getByText('Rules saved').waitFor()
   }),
 
-  share: withSteps(openLive, press('Share')),
-  'share-long-name': withSteps(
-    openEvent(server => server.createEvent({ name: LONG_NAME, state: 'draft' })),
-    press('Share')
+  share: withButtonPresses(openLive, 'Share'),
+  'share-long-name': withButtonPresses(
+    openEvent(server => server.createEvent({ name: LONG_EVENT_NAME, state: 'draft' })),
+    'Share'
   ),
-  'share-after-end': withSteps(openRevealed, press('Share')),
+  'share-after-end': withButtonPresses(openRevealed, 'Share'),
 
   account: openAccount,
-  'account-delete': withSteps(openAccount, press('Delete account')),
+  'account-delete': withButtonPresses(openAccount, 'Delete account'),
 
   'error-boundary': withSteps(openEmptyEvents, async app => {
     await app.evaluate(() => {
@@ -196,12 +180,16 @@ export const scenarios = {
     await app.getByText('The film jammed').waitFor()
   }),
 
-  'short-phone-sign-in': onShortPhone(openSignIn),
-  'short-phone-rules': onShortPhone(withSteps(openLive, app => openRuleSection(app, 'Looks'))),
-  'short-phone-share': onShortPhone(withSteps(openLive, press('Share'))),
+  'short-phone-sign-in': withShortViewport(openSignIn),
+  'short-phone-rules': withShortViewport(withSteps(openLive, app => openRuleSection(app, 'Looks'))),
+  'short-phone-share': withShortViewport(withButtonPresses(openLive, 'Share')),
 
   'large-text-sign-in': withLargeText(openSignIn),
   'large-text-events': withLargeText(openEvents),
   'large-text-wizard': withLargeText(openStep(1)),
-  'large-text-dashboard': withLargeText(openLive)
+  'large-text-wizard-shots': withLargeText(openStep(2)),
+  'large-text-wizard-review': withLargeText(openStep(6)),
+  'large-text-dashboard': withLargeText(openLive),
+  'large-text-share': withLargeText(withButtonPresses(openLive, 'Share')),
+  'large-text-account': withLargeText(openAccount)
 }

@@ -1,8 +1,9 @@
-import { setCameraAccessError, waitForShutter } from '#test/e2e/support/app-guest-driver.js'
+import { pressButton } from '#test/e2e/support/app-driver.js'
+import { setCameraAccessError } from '#test/e2e/support/app-guest-driver.js'
+import { waitForShutter } from '#test/e2e/support/guest-driver.js'
 
+import { withButtonPresses } from './support/app-scenarios.js'
 import { withLargeText } from './support/large-text.js'
-
-const click = (page, name) => page.getByRole('button', { name, exact: true }).click()
 
 async function openTestCamera ({ server, openApp }) {
   const { token } = await server.createHost()
@@ -13,12 +14,12 @@ async function openTestCamera ({ server, openApp }) {
 
 async function openGalleryWithShots (environment) {
   const page = await openTestCamera(environment)
-  await click(page, 'Take photo')
+  await pressButton(page, 'Take photo')
   await page.getByRole('radio', { name: 'Black and white' }).click()
-  await click(page, 'Switch camera')
-  await click(page, 'Take photo')
+  await pressButton(page, 'Switch camera')
+  await pressButton(page, 'Take photo')
   await waitForShutter(page)
-  await click(page, 'Test shots')
+  await pressButton(page, 'Test shots')
   return page
 }
 
@@ -30,9 +31,9 @@ async function openComparison (environment) {
 
 async function openWithAccessError (environment, code) {
   const page = await openTestCamera(environment)
-  await click(page, 'Test shots')
+  await pressButton(page, 'Test shots')
   await setCameraAccessError(page, code)
-  await click(page, 'Back to camera')
+  await pressButton(page, 'Back to camera')
   await page.getByRole('button', { name: 'Try again' }).waitFor()
   return page
 }
@@ -40,22 +41,10 @@ async function openWithAccessError (environment, code) {
 export const scenarios = {
   viewfinder: openTestCamera,
   'large-text-viewfinder': withLargeText(openTestCamera),
-
-  async 'gallery-empty' (environment) {
-    const page = await openTestCamera(environment)
-    await click(page, 'Test shots')
-    return page
-  },
-
+  'gallery-empty': withButtonPresses(openTestCamera, 'Test shots'),
   gallery: openGalleryWithShots,
   comparison: openComparison,
-
-  async delete (environment) {
-    const page = await openComparison(environment)
-    await click(page, 'Delete')
-    return page
-  },
-
+  delete: withButtonPresses(openComparison, 'Delete'),
   denied: environment => openWithAccessError(environment, 'camera_denied'),
   missing: environment => openWithAccessError(environment, 'camera_missing')
 }

@@ -1,18 +1,17 @@
 import { useState } from 'react'
-import { Linking, StyleSheet } from 'react-native'
+import { StyleSheet } from 'react-native'
 
 import { useDeleteAccount, useSignOut } from '#app/api/account.js'
 import { useSession } from '#app/api/session.jsx'
 import { ConfirmSheet } from '#app/components/common/confirm-sheet.jsx'
 import { DisplayPanel } from '#app/components/common/display-panel.jsx'
-import { showError } from '#app/components/common/flash-messages.jsx'
 import { FramedSection } from '#app/components/common/framed-section.jsx'
 import { ListRow } from '#app/components/common/list-row.jsx'
 import { Text } from '#app/components/common/text.jsx'
+import { useOpenServerPage } from '#app/components/common/use-open-server-page.js'
 import { Header } from '#app/components/layout/header.jsx'
 import { Page } from '#app/components/layout/page.jsx'
 import { TabBar } from '#app/components/layout/tab-bar.jsx'
-import { useServices } from '#app/hooks/use-services.js'
 import { spacing } from '#shared/tokens.js'
 
 const LINKS = [
@@ -22,17 +21,13 @@ const LINKS = [
 ]
 
 export function AccountPage () {
-  const { serverUrl } = useServices()
+  const openServerPage = useOpenServerPage()
   const { host } = useSession()
   const signOut = useSignOut()
   const deleteAccount = useDeleteAccount()
   const [openSheet, setOpenSheet] = useState(null)
   const closeSheet = () => setOpenSheet(null)
-
-  function confirmDeletion () {
-    deleteAccount.reset()
-    setOpenSheet('delete')
-  }
+  const confirmDeletion = () => setOpenSheet('delete')
 
   return (
     <Page header={<Header title='Account' leading='none' />} tabBar={<TabBar />} contentStyle={styles.content}>
@@ -49,7 +44,7 @@ export function AccountPage () {
             title={title}
             trailingIcon='arrow-top-right'
             isLast={index === LINKS.length - 1}
-            onPress={() => Linking.openURL(`${serverUrl}${path}`).catch(showError)}
+            onPress={() => openServerPage(path)}
           />
         ))}
       </FramedSection>
@@ -71,8 +66,7 @@ export function AccountPage () {
         message='This erases every event and photo of yours, for your guests too. It can’t be undone.'
         confirmLabel='Delete everything'
         isDestructive
-        isBusy={deleteAccount.isPending}
-        error={deleteAccount.error}
+        mutation={deleteAccount}
         onConfirm={() => deleteAccount.mutate()}
         onClose={closeSheet}
       />

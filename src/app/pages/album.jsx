@@ -3,8 +3,6 @@ import { StyleSheet, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { useParams, useSearchParams } from 'react-router-native'
 
-import { getErrorCode } from '#app/api/errors.js'
-import { useEvent } from '#app/api/events.js'
 import { usePhotos } from '#app/api/photos.js'
 import { useSession } from '#app/api/session.jsx'
 import { AlbumFooter } from '#app/components/album/album-footer.jsx'
@@ -17,32 +15,28 @@ import { PhotoGrid } from '#app/components/album/photo-grid.jsx'
 import { useAlbumOpened } from '#app/components/album/use-album-opened.js'
 import { usePhotoSelection } from '#app/components/album/use-photo-selection.js'
 import { IconButton } from '#app/components/common/button.jsx'
-import { EmptyState, ErrorState } from '#app/components/common/empty-state.jsx'
 import { RevealNowButton } from '#app/components/dashboard/transition-button.jsx'
+import { EventLoader } from '#app/components/events/event-loader.jsx'
 import { Header } from '#app/components/layout/header.jsx'
 import { Page } from '#app/components/layout/page.jsx'
+import { PlaceholderPage } from '#app/components/layout/placeholder-page.jsx'
 
 export function AlbumPage () {
   const { eventId } = useParams()
-  const eventQuery = useEvent(eventId)
   const photosQuery = usePhotos({ eventId })
-  const error = eventQuery.error ?? photosQuery.error
-  const header = <Header title={eventQuery.data?.name ?? 'Album'} />
-  const refetch = () => Promise.all([eventQuery.refetch(), photosQuery.refetch()])
+  const placeholderProps = { skeleton: <PhotoGridSkeleton />, isFullWidth: true }
   useAlbumOpened(eventId)
 
-  if (error && getErrorCode(error) === 'not_found') {
-    return (
-      <Page header={header}>
-        <EmptyState title='This album is gone' message='Its event was deleted.' />
-      </Page>
-    )
+  function renderAlbum ({ data: event, refetch: refetchEvent }) {
+    if (!photosQuery.data) {
+      const header = <Header title={event.name} />
+      return <PlaceholderPage header={header} query={photosQuery} {...placeholderProps} />
+    }
+    const refetch = () => Promise.all([refetchEvent(), photosQuery.refetch()])
+    return <Album event={event} photosQuery={photosQuery} onRefetch={refetch} />
   }
-  if (eventQuery.data && photosQuery.data) {
-    return <Album event={eventQuery.data} photosQuery={photosQuery} onRefetch={refetch} />
-  }
-  if (error) return <Page header={header}><ErrorState error={error} onRetry={refetch} /></Page>
-  return <Page header={header} isScrollable={false}><PhotoGridSkeleton /></Page>
+
+  return <EventLoader title='Album' {...placeholderProps}>{renderAlbum}</EventLoader>
 }
 
 function Album ({ event, photosQuery, onRefetch }) {

@@ -4,17 +4,15 @@ import { useNavigate } from 'react-router-native'
 import { describeError } from '#app/api/errors.js'
 import { useCreateEvent } from '#app/api/events.js'
 import { FREE_TIER, useTierPrice } from '#app/api/payments.js'
+import { getPayLabel } from '#app/components/billing/describe-purchase.js'
 import { PurchasePanel } from '#app/components/billing/purchase-panel.jsx'
-import { TierField } from '#app/components/billing/tier-field.jsx'
 import { ConfirmSheet } from '#app/components/common/confirm-sheet.jsx'
 import { FieldError } from '#app/components/common/field.jsx'
-import { StepButtons } from '#app/components/common/step-buttons.jsx'
-import { Text } from '#app/components/common/text.jsx'
 import { Page } from '#app/components/layout/page.jsx'
-import { RULE_SECTIONS } from '#app/components/rules/rule-sections.js'
-import { ReviewStep } from '#app/components/wizard/review-step.jsx'
-import { REVIEW_STEP_INDEX, SIZE_STEP_INDEX, useWizard } from '#app/components/wizard/use-wizard.js'
+import { REVIEW_STEP_INDEX, useWizard } from '#app/components/wizard/use-wizard.js'
+import { WizardButtons } from '#app/components/wizard/wizard-buttons.jsx'
 import { WizardHeader } from '#app/components/wizard/wizard-header.jsx'
+import { WizardStep } from '#app/components/wizard/wizard-step.jsx'
 import { useBackHandler } from '#app/hooks/use-back-handler.js'
 import { useGoBack } from '#app/hooks/use-screen.js'
 import { useTelemetry } from '#app/hooks/use-telemetry.js'
@@ -33,14 +31,14 @@ export function CreateEventPage () {
     else setPurchase({ event, tier })
   }
 
-  if (!purchase) return <Questions onCreated={handleCreated} />
+  if (!purchase) return <Wizard onCreated={handleCreated} />
 
-  const finish = () => openDashboard(purchase.event)
-  const header = <WizardHeader stepNumber={STEP_COUNT} stepCount={STEP_COUNT} onClose={finish} />
-  return <PurchasePanel event={purchase.event} tier={purchase.tier} header={header} onDone={finish} />
+  const finishWizard = () => openDashboard(purchase.event)
+  const header = <WizardHeader stepNumber={STEP_COUNT} stepCount={STEP_COUNT} onClose={finishWizard} />
+  return <PurchasePanel {...purchase} header={header} onDone={finishWizard} />
 }
 
-function Questions ({ onCreated }) {
+function Wizard ({ onCreated }) {
   const goBack = useGoBack()
   const telemetry = useTelemetry()
   const wizard = useWizard()
@@ -68,11 +66,11 @@ function Questions ({ onCreated }) {
     })
   }
 
-  const createLabel = tier === FREE_TIER ? 'Create event' : `Pay ${price ?? ''}`.trim()
+  const createLabel = tier === FREE_TIER ? 'Create event' : getPayLabel(price)
   const footer = (
     <>
       <FieldError message={isReview && createEvent.error && describeError(createEvent.error)} />
-      <StepButtons
+      <WizardButtons
         nextLabel={isReview ? createLabel : 'Continue'}
         isBusy={createEvent.isPending}
         onBack={stepIndex > 0 ? wizard.goToPreviousStep : undefined}
@@ -81,7 +79,7 @@ function Questions ({ onCreated }) {
     </>
   )
 
-  // The key starts each step scrolled to its top.
+  // The key starts each step scrolled to its top, with its buttons locked.
   return (
     <>
       <Page
@@ -89,7 +87,7 @@ function Questions ({ onCreated }) {
         header={<WizardHeader stepNumber={stepIndex + 1} stepCount={STEP_COUNT} onClose={closeWizard} />}
         footer={footer}
       >
-        <Step wizard={wizard} price={price} />
+        <WizardStep wizard={wizard} price={price} />
       </Page>
       <ConfirmSheet
         isOpen={isDiscarding}
@@ -101,36 +99,6 @@ function Questions ({ onCreated }) {
         onConfirm={goBack}
         onClose={() => setIsDiscarding(false)}
       />
-    </>
-  )
-}
-
-function Step ({ wizard, price }) {
-  const { rules, tier, errors, stepIndex, changeRules, setTier, editStep } = wizard
-
-  if (stepIndex === REVIEW_STEP_INDEX) {
-    return (
-      <>
-        <Text variant='headline'>Ready to load?</Text>
-        <ReviewStep rules={rules} tier={tier} price={price} onSelectStep={editStep} />
-      </>
-    )
-  }
-
-  if (stepIndex === SIZE_STEP_INDEX) {
-    return (
-      <>
-        <Text variant='headline'>How many guests?</Text>
-        <TierField shotsPerGuest={rules.shots_per_guest} value={tier} onChange={setTier} />
-      </>
-    )
-  }
-
-  const { question, Fields } = RULE_SECTIONS[stepIndex]
-  return (
-    <>
-      <Text variant='headline'>{question}</Text>
-      <Fields rules={rules} errors={errors} onChange={changeRules} />
     </>
   )
 }

@@ -5,6 +5,7 @@ import { useEvents } from '#app/api/events.js'
 import { Button } from '#app/components/common/button.jsx'
 import { EmptyState, ErrorState } from '#app/components/common/empty-state.jsx'
 import { EventListSkeleton, EventRow } from '#app/components/events/event-row.jsx'
+import { sortEvents } from '#app/components/events/event-state.js'
 import { JoinedEventList } from '#app/components/guest/joined-event-list.jsx'
 import { Header } from '#app/components/layout/header.jsx'
 import { Page } from '#app/components/layout/page.jsx'
@@ -39,7 +40,7 @@ export function EventsPage () {
   const navigate = useNavigate()
   const query = useEvents()
   const refreshProps = usePullToRefresh(query.refetch)
-  const events = query.data ?? []
+  const events = sortEvents(query.data ?? [])
 
   const header = (
     <Header leading='none'>

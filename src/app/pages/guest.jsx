@@ -9,7 +9,7 @@ import { LoadingScreen } from '#app/components/guest/loading-screen.jsx'
 import { RollScreen } from '#app/components/guest/roll-screen.jsx'
 import { ScreenFade } from '#app/components/guest/screen-fade.jsx'
 import {
-  EndedScreen, FullScreen, NotFoundScreen, NotStartedScreen, PrivateScreen, RecoveryFailedScreen,
+  EventEndedScreen, EventFullScreen, NotFoundScreen, NotStartedScreen, PrivateScreen, RecoveryFailedScreen,
   RemovedScreen, StorageFailedScreen, UnreachableScreen
 } from '#app/components/guest/status-screens.jsx'
 import { useGuestSession } from '#app/guest/guest-sessions-provider.jsx'
@@ -23,8 +23,8 @@ const SCREENS = {
   not_found: NotFoundScreen,
   removed: RemovedScreen,
   not_started: NotStartedScreen,
-  full: FullScreen,
-  ended: EndedScreen,
+  full: EventFullScreen,
+  ended: EventEndedScreen,
   join: JoinScreen,
   camera: CameraScreen,
   roll: RollScreen,

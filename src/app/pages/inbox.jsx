@@ -3,16 +3,18 @@ import { useNavigate } from 'react-router-native'
 
 import { useInbox, useMarkRead } from '#app/api/inbox.js'
 import { useSession } from '#app/api/session.jsx'
-import { EmptyState, ErrorState } from '#app/components/common/empty-state.jsx'
+import { EmptyState } from '#app/components/common/empty-state.jsx'
 import { InboxRow, InboxSkeleton } from '#app/components/inbox/inbox-row.jsx'
 import { Header } from '#app/components/layout/header.jsx'
 import { Page } from '#app/components/layout/page.jsx'
+import { PlaceholderPage } from '#app/components/layout/placeholder-page.jsx'
 import { TabBar } from '#app/components/layout/tab-bar.jsx'
 import { usePullToRefresh } from '#app/hooks/use-pull-to-refresh.js'
 import { buildAlbumPath } from '#app/routes.js'
 
 export function InboxPage () {
-  const { data: items, error, refetch } = useInbox()
+  const query = useInbox()
+  const { data: items, refetch } = query
   const pageProps = { header: <Header title='Inbox' leading='none' />, tabBar: <TabBar /> }
 
   if (items?.length > 0) {
@@ -29,8 +31,7 @@ export function InboxPage () {
       </Page>
     )
   }
-  if (error) return <Page {...pageProps}><ErrorState error={error} onRetry={refetch} /></Page>
-  return <Page {...pageProps} isScrollable={false}><InboxSkeleton /></Page>
+  return <PlaceholderPage {...pageProps} query={query} skeleton={<InboxSkeleton />} isFullWidth />
 }
 
 function InboxList ({ items, onRefetch }) {

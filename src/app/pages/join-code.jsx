@@ -51,7 +51,7 @@ export function JoinCodePage () {
         autoCapitalize='characters'
         autoComplete='off'
         autoCorrect={false}
-        returnKeyType='go'
+        enterKeyHint='go'
         inputStyle={styles.input}
       />
       <JoinedEventList />

@@ -6,6 +6,7 @@ import { showError } from '#app/components/common/flash-messages.jsx'
 import { Skeleton, SkeletonGroup } from '#app/components/common/skeleton.jsx'
 import { Text } from '#app/components/common/text.jsx'
 import { EventLoader } from '#app/components/events/event-loader.jsx'
+import { hasEventEnded } from '#app/components/events/event-state.js'
 import { Header } from '#app/components/layout/header.jsx'
 import { Page } from '#app/components/layout/page.jsx'
 import { InvitationCard } from '#app/components/share/invitation-card.jsx'
@@ -17,22 +18,22 @@ import { colors, spacing } from '#shared/tokens.js'
 function Invitation ({ event }) {
   const { sharing } = useServices()
   const shareCard = useShareCard(event)
-  const isOver = event.state === 'ended' || event.state === 'revealed'
+  const hasEnded = hasEventEnded(event)
 
   function shareLink () {
-    const message = isOver
+    const message = hasEnded
       ? `Your roll from ${event.name} is here:`
       : `You’re the photographer at ${event.name}. Pick up your camera, no app needed:`
     sharing.shareLink({ url: event.join_url, message }).catch(showError)
   }
 
   const header = (
-    <Header title={isOver ? 'Share' : 'Invite guests'} fallbackPath={buildEventPath({ eventId: event.id })} />
+    <Header title={hasEnded ? 'Share' : 'Invite guests'} fallbackPath={buildEventPath({ eventId: event.id })} />
   )
   const footer = (
     <>
       <Button label='Share link' icon='share-variant' onPress={shareLink} />
-      {!isOver && (
+      {!hasEnded && (
         <Button
           label='Print card'
           variant='secondary'
@@ -45,8 +46,8 @@ function Invitation ({ event }) {
   )
 
   return (
-    <Page header={header} footer={footer} contentStyle={styles.table}>
-      <InvitationCard event={event} isOver={isOver} />
+    <Page header={header} footer={footer} contentStyle={styles.content}>
+      <InvitationCard event={event} hasEnded={hasEnded} />
       {event.state === 'draft' && (
         <Text variant='secondary' align='center'>
           Until {formatDateTime(event.starts_at)}, this link shows a countdown.
@@ -65,7 +66,7 @@ export function SharePage () {
 }
 
 const styles = StyleSheet.create({
-  table: {
+  content: {
     justifyContent: 'center',
     paddingHorizontal: spacing.xxl,
     paddingTop: spacing.lg,

@@ -1,40 +1,48 @@
 import { useState } from 'react'
-import { useParams } from 'react-router-native'
+import { StyleSheet, View } from 'react-native'
 
-import { useEvent } from '#app/api/events.js'
 import { MAX_TIER, useOffers } from '#app/api/payments.js'
 import { CapacityDisplay } from '#app/components/billing/capacity-display.jsx'
+import { getPayLabel } from '#app/components/billing/describe-purchase.js'
 import { PurchasePanel } from '#app/components/billing/purchase-panel.jsx'
 import { TierField, TierRowsSkeleton } from '#app/components/billing/tier-field.jsx'
 import { Button } from '#app/components/common/button.jsx'
-import { ErrorState } from '#app/components/common/empty-state.jsx'
 import { Notice } from '#app/components/common/notice.jsx'
 import { Skeleton } from '#app/components/common/skeleton.jsx'
 import { Text } from '#app/components/common/text.jsx'
+import { EventLoader } from '#app/components/events/event-loader.jsx'
+import { hasEventEnded } from '#app/components/events/event-state.js'
 import { Header } from '#app/components/layout/header.jsx'
 import { Page } from '#app/components/layout/page.jsx'
 import { useGoBack } from '#app/hooks/use-screen.js'
 import { buildEventPath } from '#app/routes.js'
+import { spacing } from '#shared/tokens.js'
+
+const TITLE = 'Upgrade size'
 
 export function UpgradePage () {
-  const { eventId } = useParams()
-  const { data: event, error, refetch, isFetching } = useEvent(eventId)
-  const [orderedTier, setOrderedTier] = useState(null)
-  const goBack = useGoBack(buildEventPath({ eventId }))
-  const header = <Header title='Upgrade size' onBack={goBack} />
+  return (
+    <EventLoader title={TITLE} skeleton={<UpgradeSkeleton />}>
+      {query => <Upgrade event={query.data} />}
+    </EventLoader>
+  )
+}
 
-  if (!event && error) {
-    return <Page header={header}><ErrorState error={error} isRetrying={isFetching} onRetry={refetch} /></Page>
-  }
-  if (!event) {
-    return (
-      <Page header={header}>
-        <Skeleton height={128} />
-        <Skeleton width='70%' height={34} />
-        <TierRowsSkeleton />
-      </Page>
-    )
-  }
+function UpgradeSkeleton () {
+  return (
+    <View style={styles.skeleton}>
+      <Skeleton height={128} />
+      <Skeleton width='70%' height={34} />
+      <TierRowsSkeleton />
+    </View>
+  )
+}
+
+function Upgrade ({ event }) {
+  const [orderedTier, setOrderedTier] = useState(null)
+  const goBack = useGoBack(buildEventPath({ eventId: event.id }))
+  const header = <Header title={TITLE} onBack={goBack} />
+
   if (orderedTier) return <PurchasePanel event={event} tier={orderedTier} header={header} onDone={goBack} />
   if (event.tier === MAX_TIER) return <LargestSize event={event} header={header} onDone={goBack} />
   return <SizeChoice event={event} header={header} onOrder={setOrderedTier} />
@@ -58,21 +66,20 @@ function SizeChoice ({ event, header, onOrder }) {
   const { offers } = useOffers(event.tier)
   const [selectedTier, setSelectedTier] = useState(null)
   const offer = offers?.find(offer => offer.tier === selectedTier) ?? offers?.[0]
-  const hasEnded = event.state === 'ended' || event.state === 'revealed'
 
   return (
     <Page
       header={header}
       footer={
         <Button
-          label={offer?.price ? `Pay ${offer.price}` : 'Pay'}
+          label={getPayLabel(offer?.price)}
           disabled={!offer}
           onPress={() => onOrder(offer.tier)}
         />
       }
     >
       <CurrentSize event={event} />
-      {hasEnded && <Notice message='This event has ended, so new guests can’t join at any size.' />}
+      {hasEventEnded(event) && <Notice message='This event has ended, so new guests can’t join at any size.' />}
       <Text variant='headline'>More coming?</Text>
       <TierField
         fromTier={event.tier}
@@ -95,3 +102,7 @@ function LargestSize ({ event, header, onDone }) {
     </Page>
   )
 }
+
+const styles = StyleSheet.create({
+  skeleton: { gap: spacing.lg }
+})

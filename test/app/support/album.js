@@ -11,11 +11,9 @@ export async function createAlbum (server, { photoCount = 3, isRevealed = false,
   return { event, guest, photos }
 }
 
-export function renderAlbum (event, query = '') {
+export function openAlbum (event, query = '') {
   return renderApp({ host: event.host, path: `/events/${event.id}/album${query}` })
 }
-
-export const findButton = name => screen.findByRole('button', { name })
 
 export const findTiles = () => screen.findAllByRole('button', { name: /photo by/i })
 

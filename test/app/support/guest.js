@@ -2,11 +2,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage'
 import { screen } from '@testing-library/react-native'
 
+import { pressButton } from './controls.js'
 import { renderApp } from './render-app.jsx'
-
-export const findButton = name => screen.findByRole('button', { name })
-
-export const findHeading = name => screen.findByRole('heading', { name })
 
 export const findShutter = () => screen.findByRole('button', { name: 'Take photo', disabled: false })
 
@@ -26,16 +23,26 @@ export async function openAsGuest (server, { shotCount = 0, prepare, services, .
   return { event, guest, photos, ...await openInvitation(event, { services }) }
 }
 
+export async function submitCode (text) {
+  const { user } = await renderApp({ path: '/join' })
+  await user.paste(await screen.findByLabelText('Code or link'), text)
+  await pressButton(user, 'Find my event')
+}
+
 export async function joinAs ({ user, name }) {
   await user.paste(await screen.findByLabelText('Your name'), name)
-  await user.press(screen.getByRole('button', { name: 'Pick up the camera' }))
+  await pressButton(user, 'Pick up the camera')
 }
 
 export async function takeShot ({ user, expectedShotsLeft }) {
-  await user.press(await findShutter())
+  await pressButton(user, 'Take photo')
   await findShotsLeft(expectedShotsLeft)
 }
 
 export async function listHostPhotos (server, event) {
   return (await server.listPhotos(event.host, event)).body.photos
+}
+
+export async function listGuests (server, event) {
+  return (await server.request(event.host, 'GET', `/events/${event.id}/guests`)).body.guests
 }

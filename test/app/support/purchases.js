@@ -1,6 +1,6 @@
 import { createFakeBilling } from '#dev/fakes/billing.js'
 
-import { pressButton } from './host-screens.js'
+import { pressButton } from './controls.js'
 import { renderApp } from './render-app.jsx'
 
 export async function openUpgradePage ({ event, billing = createFakeBilling() }) {

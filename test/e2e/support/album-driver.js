@@ -2,6 +2,8 @@
 
 const TOUCH_STEP_COUNT = 8
 
+export const MAX_BLURRED_WIDTH = 32
+
 export function openAlbum ({ openApp, event, query = '', ...options }) {
   return openApp({ token: event.host.token, path: `/events/${event.id}/album${query}`, ...options })
 }

@@ -8,15 +8,6 @@ export function openEventInApp ({ openApp, event, guest, ...options }) {
   return openApp({ path: `/j/${event.join_code}`, initScript, ...options })
 }
 
-export async function joinInApp (page, name) {
-  await page.getByLabel('Your name').fill(name)
-  await page.getByRole('button', { name: 'Pick up the camera' }).click()
-}
-
-export function waitForShutter (page) {
-  return page.getByRole('button', { name: 'Take photo', disabled: false }).waitFor()
-}
-
 export async function takeShotInApp (page, { expectedShotsLeft }) {
   await page.getByRole('button', { name: 'Take photo' }).click()
   await page.getByRole('status', { name: new RegExp(`^${expectedShotsLeft} shots? left`) }).waitFor()

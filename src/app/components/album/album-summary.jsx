@@ -35,7 +35,7 @@ export function AlbumSummary ({ event, photos, totalCount, isComplete, guestName
 
 const styles = StyleSheet.create({
   summary: { paddingHorizontal: spacing.page },
-  countdown: { marginBottom: spacing.md },
+  countdown: { marginTop: spacing.sm, marginBottom: spacing.md },
   countRow: { flexDirection: 'row', alignItems: 'center' },
   clear: { marginRight: -spacing.md },
   count: { flex: 1, minWidth: 0 }

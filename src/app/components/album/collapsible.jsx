@@ -5,7 +5,7 @@ import { scheduleOnRN } from 'react-native-worklets'
 
 import { durationsMs } from '#shared/tokens.js'
 
-/** Folds its children away when `isOpen` turns false, so that what follows slides instead of jumping. */
+/** Collapses its children when `isOpen` turns false, so that what follows slides instead of jumping. */
 export function Collapsible ({ isOpen, children }) {
   const [isMounted, setIsMounted] = useState(isOpen)
   const [contentHeight, setContentHeight] = useState(0)
@@ -14,12 +14,12 @@ export function Collapsible ({ isOpen, children }) {
 
   return isOpen
     ? <View onLayout={event => setContentHeight(event.nativeEvent.layout.height)}>{children}</View>
-    : <Folding height={contentHeight} setIsMounted={setIsMounted}>{children}</Folding>
+    : <CollapseAnimation height={contentHeight} setIsMounted={setIsMounted}>{children}</CollapseAnimation>
 }
 
-function Folding ({ height, setIsMounted, children }) {
+function CollapseAnimation ({ height, setIsMounted, children }) {
   const progress = useSharedValue(1)
-  const foldStyle = useAnimatedStyle(() => ({ height: height * progress.get(), opacity: progress.get() }))
+  const collapseStyle = useAnimatedStyle(() => ({ height: height * progress.get(), opacity: progress.get() }))
 
   useEffect(() => {
     progress.set(withTiming(0, { duration: durationsMs.geometry }, () => {
@@ -28,9 +28,9 @@ function Folding ({ height, setIsMounted, children }) {
     }))
   }, [progress, setIsMounted])
 
-  return <Animated.View aria-hidden style={[styles.folding, foldStyle]}>{children}</Animated.View>
+  return <Animated.View aria-hidden style={[styles.clip, collapseStyle]}>{children}</Animated.View>
 }
 
 const styles = StyleSheet.create({
-  folding: { overflow: 'hidden' }
+  clip: { overflow: 'hidden' }
 })

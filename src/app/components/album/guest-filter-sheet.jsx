@@ -1,9 +1,9 @@
 import { useState } from 'react'
 
-import { searchGuests } from '#app/album/search-guests.js'
+import { MIN_SEARCHABLE_GUEST_COUNT, searchGuests } from '#app/album/search-guests.js'
 import { useGuests } from '#app/api/guests.js'
 import { ErrorState } from '#app/components/common/empty-state.jsx'
-import { TextField } from '#app/components/common/field.jsx'
+import { SearchField } from '#app/components/common/field.jsx'
 import { OptionGroup, OptionRow } from '#app/components/common/option-row.jsx'
 import { Sheet } from '#app/components/common/sheet.jsx'
 import { Skeleton, SkeletonGroup } from '#app/components/common/skeleton.jsx'
@@ -11,7 +11,6 @@ import { Text } from '#app/components/common/text.jsx'
 import { formatNumber } from '#shared/count-format.js'
 import { sizes } from '#shared/tokens.js'
 
-const MIN_SEARCHABLE_COUNT = 9
 // The sheet is not virtualised; the search reaches the remaining guests.
 const MAX_LISTED_COUNT = 40
 
@@ -25,9 +24,9 @@ export function GuestFilterSheet ({ isOpen, onClose, ...props }) {
 }
 
 function GuestOptions ({ event, guestId, onSelect }) {
-  const { data: guests, error, refetch, isFetching } = useGuests(event.id)
+  const { data: guests, error, refetch } = useGuests(event.id)
   const [searchText, setSearchText] = useState('')
-  if (!guests && error) return <ErrorState error={error} onRetry={refetch} isRetrying={isFetching} />
+  if (!guests && error) return <ErrorState error={error} onRetry={refetch} />
   if (!guests) return <SkeletonGroup><Skeleton height={sizes.button * 3} /></SkeletonGroup>
 
   const takers = guests
@@ -49,13 +48,8 @@ function GuestOptions ({ event, guestId, onSelect }) {
 
   return (
     <>
-      {takers.length >= MIN_SEARCHABLE_COUNT && (
-        <TextField
-          label='Find a guest'
-          value={searchText}
-          onChangeText={setSearchText}
-          autoCorrect={false}
-        />
+      {takers.length >= MIN_SEARCHABLE_GUEST_COUNT && (
+        <SearchField label='Search guests' value={searchText} onChangeText={setSearchText} />
       )}
       <OptionGroup label='Guest'>
         {renderOption({ id: null, name: 'Everyone', photoCount: event.photo_count })}

@@ -17,12 +17,8 @@ export function HostPhotoViewer ({ eventId, selection, photos, totalCount }) {
   // The photo is kept apart from the viewer's, which can change while the sheet is open.
   const [confirmation, setConfirmation] = useState({ isOpen: false, photo: null })
   const takerName = confirmation.photo?.guest_name
+  const openConfirmation = photo => setConfirmation({ isOpen: true, photo })
   const closeConfirmation = () => setConfirmation(current => ({ ...current, isOpen: false }))
-
-  function openConfirmation (photo) {
-    deletion.reset()
-    setConfirmation({ isOpen: true, photo })
-  }
 
   function deletePhoto () {
     deletion.mutate(confirmation.photo.id, {
@@ -62,8 +58,7 @@ export function HostPhotoViewer ({ eventId, selection, photos, totalCount }) {
         message={`It’s gone for everyone, for good. ${takerName} doesn’t get the shot back.`}
         confirmLabel='Delete photo'
         isDestructive
-        isBusy={deletion.isPending}
-        error={deletion.error}
+        mutation={deletion}
         onConfirm={deletePhoto}
         onClose={closeConfirmation}
       />

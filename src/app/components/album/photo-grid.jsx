@@ -9,6 +9,7 @@ import { groupAlbumRows } from '#shared/album-rows.js'
 import { colors, sizes, spacing } from '#shared/tokens.js'
 
 import { JumpSheet } from './jump-sheet.jsx'
+import { PhotoGridSkeleton } from './photo-grid-skeleton.jsx'
 import { PhotoTile } from './photo-tile.jsx'
 import { useReveal } from './use-reveal.js'
 import { COLUMN_COUNT, TILE_GAP, useTileSize } from './use-tile-size.js'
@@ -20,11 +21,13 @@ const getRowKey = row => row.key
 const getRowType = row => row.type
 
 /**
- * A virtualised grid under time headings. `header` and `empty` are elements. With a `revealKey`,
- * the photos sharpen in order the first time that they are unlocked.
+ * A virtualised grid under time headings. `header` and `empty` are elements; a skeleton replaces
+ * `empty` while `isLoading`. With a `revealKey`, the photos sharpen in order the first time that
+ * they are unlocked.
  */
 export function PhotoGrid ({
-  photos, imageHeaders, onOpenPhoto, header, empty, revealKey, hasHeadings = true, bottomInset = 0
+  photos, imageHeaders, onOpenPhoto, header, empty, isLoading, revealKey, hasHeadings = true,
+  bottomInset = 0
 }) {
   const listRef = useRef(null)
   const tileSize = useTileSize()
@@ -75,7 +78,12 @@ export function PhotoGrid ({
   }
 
   if (rows.length === 0) {
-    return <ScrollView contentContainerStyle={styles.emptyContent}>{header}{empty}</ScrollView>
+    return (
+      <ScrollView contentContainerStyle={styles.emptyContent}>
+        {header}
+        {isLoading ? <PhotoGridSkeleton /> : <View style={styles.empty}>{empty}</View>}
+      </ScrollView>
+    )
   }
   return (
     <View style={styles.grid}>
@@ -121,6 +129,7 @@ function TimeHeading ({ title, onPress }) {
 const styles = StyleSheet.create({
   grid: { flex: 1 },
   emptyContent: { flexGrow: 1 },
+  empty: { flexGrow: 1, paddingHorizontal: spacing.page, paddingTop: spacing.xl },
   row: { flexDirection: 'row', gap: TILE_GAP, paddingBottom: TILE_GAP },
   heading: { paddingHorizontal: spacing.page, paddingTop: spacing.md, paddingBottom: spacing.sm },
   jumpHeading: {

@@ -18,10 +18,10 @@ export function PhotoPager ({ photos, index, imageHeaders, onStep, onClose }) {
   const { width } = useWindowDimensions()
   const [height, setHeight] = useState(0)
   const photo = photos[index]
-  const stageSize = useMemo(() => ({ width, height }), [width, height])
-  const imageSize = useMemo(() => fitInside({ photo, stageSize }), [photo, stageSize])
+  const viewportSize = useMemo(() => ({ width, height }), [width, height])
+  const imageSize = useMemo(() => fitInside({ photo, viewportSize }), [photo, viewportSize])
   const { gesture, ...motion } = usePagerGesture({
-    photoId: photo.id, index, count: photos.length, stageSize, imageSize, onStep, onClose
+    photoId: photo.id, index, count: photos.length, viewportSize, imageSize, onStep, onClose
   })
 
   return (
@@ -31,7 +31,7 @@ export function PhotoPager ({ photos, index, imageHeaders, onStep, onClose }) {
         role='img'
         aria-label={describePhoto(photo)}
         collapsable={false}
-        style={styles.stage}
+        style={styles.viewport}
         onLayout={event => setHeight(event.nativeEvent.layout.height)}
       >
         {[index - 1, index, index + 1].filter(slideIndex => photos[slideIndex]).map(slideIndex => (
@@ -40,7 +40,7 @@ export function PhotoPager ({ photos, index, imageHeaders, onStep, onClose }) {
             photo={photos[slideIndex]}
             index={slideIndex}
             isCurrent={slideIndex === index}
-            stageSize={stageSize}
+            viewportSize={viewportSize}
             imageHeaders={imageHeaders}
             {...motion}
           />
@@ -50,8 +50,8 @@ export function PhotoPager ({ photos, index, imageHeaders, onStep, onClose }) {
   )
 }
 
-function Slide ({ photo, index, isCurrent, stageSize, imageHeaders, position, scale, offsetX, offsetY }) {
-  const slideWidth = stageSize.width + spacing.lg
+function Slide ({ photo, index, isCurrent, viewportSize, imageHeaders, position, scale, offsetX, offsetY }) {
+  const slideWidth = viewportSize.width + spacing.lg
   const motionStyle = useAnimatedStyle(() => ({
     transform: [
       { translateX: (index - position.get()) * slideWidth + (isCurrent ? offsetX.get() : 0) },
@@ -65,7 +65,7 @@ function Slide ({ photo, index, isCurrent, stageSize, imageHeaders, position, sc
 
   return (
     <Animated.View style={[StyleSheet.absoluteFill, styles.slide, motionStyle]}>
-      <View style={[styles.frame, fitInside({ photo, stageSize })]}>
+      <View style={[styles.frame, fitInside({ photo, viewportSize })]}>
         <PhotoImage path={photo.thumbnail_url ?? photo.blurred_url} {...imageProps} />
         {photo.original_url
           ? <PhotoImage path={photo.original_url} allowDownscaling={isOversized} {...imageProps} />
@@ -80,13 +80,13 @@ function Slide ({ photo, index, isCurrent, stageSize, imageHeaders, position, sc
   )
 }
 
-function fitInside ({ photo, stageSize }) {
-  const ratio = Math.min(stageSize.width / photo.width, stageSize.height / photo.height)
+function fitInside ({ photo, viewportSize }) {
+  const ratio = Math.min(viewportSize.width / photo.width, viewportSize.height / photo.height)
   return { width: photo.width * ratio, height: photo.height * ratio }
 }
 
 const styles = StyleSheet.create({
-  stage: { flex: 1, overflow: 'hidden' },
+  viewport: { flex: 1, overflow: 'hidden' },
   slide: { alignItems: 'center', justifyContent: 'center', pointerEvents: 'none' },
   frame: { alignItems: 'center', justifyContent: 'center', backgroundColor: colors.dark.filmFrame },
   lock: {

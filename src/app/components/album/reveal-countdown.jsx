@@ -8,11 +8,11 @@ import { formatDateTime } from '#shared/time-format.js'
 import { spacing } from '#shared/tokens.js'
 
 /** `clock` defaults to the host's server clock. */
-export function RevealCountdown ({ event, clock, onZero, style }) {
+export function RevealCountdown ({ event, label = 'Developing · reveals in', clock, onZero, style }) {
   return (
     <DisplayPanel style={style}>
       <View style={styles.labelRow}>
-        <Text variant='displayLabel' style={styles.label}>Developing · reveals in</Text>
+        <Text variant='displayLabel' style={styles.label}>{label}</Text>
         <Icon name={event.is_unlocked ? 'lock-open-variant-outline' : 'lock-outline'} size={18} />
       </View>
       <Countdown targetAt={event.reveal_at} clock={clock} onZero={onZero} />

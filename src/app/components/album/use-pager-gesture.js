@@ -8,12 +8,13 @@ import { scheduleOnRN } from 'react-native-worklets'
 
 import { durationsMs } from '#shared/tokens.js'
 
+const MIN_PINCH_SCALE = 0.7
 const MAX_SCALE = 5
 const DOUBLE_TAP_SCALE = 2.5
 const MIN_PAN_DISTANCE = 8
 const MAX_TAP_DISTANCE = 12
 const CLOSE_DISTANCE = 140
-const PAGE_RATIO = 0.3
+const MIN_PAGE_FRACTION = 0.3
 const EDGE_OVERSCROLL = 0.12
 // A release counts as if the finger had travelled on for this long.
 const PROJECTION_SECONDS = 0.15
@@ -21,9 +22,9 @@ const TIMING = { duration: durationsMs.geometry }
 
 /**
  * `position` is the fractional index in view. `scale`, `offsetX` and `offsetY` transform the current
- * photo. `stageSize` and `imageSize` are `{ width, height }` at scale 1.
+ * photo. `viewportSize` and `imageSize` are `{ width, height }` at scale 1.
  */
-export function usePagerGesture ({ photoId, index, count, stageSize, imageSize, onStep, onClose }) {
+export function usePagerGesture ({ photoId, index, count, viewportSize, imageSize, onStep, onClose }) {
   const position = useSharedValue(index)
   const scale = useSharedValue(1)
   const offsetX = useSharedValue(0)
@@ -45,11 +46,11 @@ export function usePagerGesture ({ photoId, index, count, stageSize, imageSize, 
   }, [photoId, index, position, scale, offsetX, offsetY])
 
   const gesture = useMemo(() => {
-    // Animates to a zoom whose offsets leave no gap at the stage's edges.
+    // Animates to a zoom whose offsets leave no gap at the viewport's edges.
     function settleZoom (nextScale, x, y) {
       'worklet'
-      const maxX = Math.max(0, (imageSize.width * nextScale - stageSize.width) / 2)
-      const maxY = Math.max(0, (imageSize.height * nextScale - stageSize.height) / 2)
+      const maxX = Math.max(0, (imageSize.width * nextScale - viewportSize.width) / 2)
+      const maxY = Math.max(0, (imageSize.height * nextScale - viewportSize.height) / 2)
       scale.set(withTiming(nextScale, TIMING))
       offsetX.set(withTiming(clamp(x, -maxX, maxX), TIMING))
       offsetY.set(withTiming(clamp(y, -maxY, maxY), TIMING))
@@ -57,8 +58,9 @@ export function usePagerGesture ({ photoId, index, count, stageSize, imageSize, 
 
     function endPaging (event) {
       'worklet'
-      const travel = -(event.translationX + event.velocityX * PROJECTION_SECONDS) / stageSize.width
-      const step = Math.abs(travel) > PAGE_RATIO ? Math.sign(travel) : 0
+      const projectedX = event.translationX + event.velocityX * PROJECTION_SECONDS
+      const pageFraction = -projectedX / viewportSize.width
+      const step = Math.abs(pageFraction) > MIN_PAGE_FRACTION ? Math.sign(pageFraction) : 0
       const nextIndex = clamp(index + step, 0, count - 1)
       position.set(withTiming(nextIndex, TIMING))
       if (nextIndex !== index) scheduleOnRN(onStep, step)
@@ -76,7 +78,7 @@ export function usePagerGesture ({ photoId, index, count, stageSize, imageSize, 
         }
 
         if (panMode.get() === 'paging') {
-          const nextPosition = index - event.translationX / stageSize.width
+          const nextPosition = index - event.translationX / viewportSize.width
           position.set(clamp(nextPosition, -EDGE_OVERSCROLL, count - 1 + EDGE_OVERSCROLL))
         } else {
           offsetX.set(offsetX.get() + event.changeX)
@@ -99,9 +101,9 @@ export function usePagerGesture ({ photoId, index, count, stageSize, imageSize, 
     const pinch = Gesture.Pinch()
       .onChange(event => {
         // Keeps the point between the fingers in place.
-        const focalX = event.focalX - stageSize.width / 2
-        const focalY = event.focalY - stageSize.height / 2
-        const ratio = clamp(scale.get() * event.scaleChange, 0.7, MAX_SCALE) / scale.get()
+        const focalX = event.focalX - viewportSize.width / 2
+        const focalY = event.focalY - viewportSize.height / 2
+        const ratio = clamp(scale.get() * event.scaleChange, MIN_PINCH_SCALE, MAX_SCALE) / scale.get()
         scale.set(scale.get() * ratio)
         offsetX.set(focalX + (offsetX.get() - focalX) * ratio)
         offsetY.set(focalY + (offsetY.get() - focalY) * ratio)
@@ -113,13 +115,13 @@ export function usePagerGesture ({ photoId, index, count, stageSize, imageSize, 
       .maxDistance(MAX_TAP_DISTANCE)
       .onEnd(event => {
         const nextScale = scale.get() > 1 ? 1 : DOUBLE_TAP_SCALE
-        const x = (stageSize.width / 2 - event.x) * (nextScale - 1)
-        const y = (stageSize.height / 2 - event.y) * (nextScale - 1)
+        const x = (viewportSize.width / 2 - event.x) * (nextScale - 1)
+        const y = (viewportSize.height / 2 - event.y) * (nextScale - 1)
         settleZoom(nextScale, x, y)
       })
 
     return Gesture.Race(doubleTap, Gesture.Simultaneous(pan, pinch))
-  }, [index, count, stageSize, imageSize, onStep, onClose, position, scale, offsetX, offsetY, panMode])
+  }, [index, count, viewportSize, imageSize, onStep, onClose, position, scale, offsetX, offsetY, panMode])
 
   return { gesture, position, scale, offsetX, offsetY }
 }

@@ -2,10 +2,14 @@
 
 const STORE_NAMES = { app_store: 'the App Store', play_store: 'Google Play' }
 
+export function getPayLabel (price) {
+  return price ? `Pay ${price}` : 'Pay'
+}
+
 /** `tier` is the event's size once the purchase has succeeded, and the size on order before. */
 export function describePurchase ({ status, store, fromTier, tier, price, errorMessage }) {
   const storeName = STORE_NAMES[store]
-  const payLabel = price ? `Pay ${price}` : 'Pay'
+  const payLabel = getPayLabel(price)
   const keepLabel = `Keep ${fromTier} guests`
   const unchargedNote = `You haven’t been charged, and your event still holds ${fromTier} guests.`
 
@@ -49,8 +53,8 @@ export function describePurchase ({ status, store, fromTier, tier, price, errorM
       label: 'On hold',
       icon: 'clock-outline',
       title: 'Waiting for approval',
-      message: 'Your bank or family organiser has to approve this. There’s no need to pay again: ' +
-        'we’ll add the guests when you next open Unspool after that.',
+      message: 'Your bank or family organiser has to approve this. Once they have, open Unspool and ' +
+        `your event grows to ${tier} guests. There’s no need to pay again.`,
       action: { type: 'done', label: 'Done' }
     },
     failed: {

@@ -1,11 +1,12 @@
 import { useEffect, useEffectEvent, useState } from 'react'
-import { AccessibilityInfo, Linking } from 'react-native'
+import { AccessibilityInfo } from 'react-native'
 
 import { describeError } from '#app/api/errors.js'
 import { useEvent } from '#app/api/events.js'
 import { usePurchase, useTierPrice } from '#app/api/payments.js'
 import { Button } from '#app/components/common/button.jsx'
 import { Text } from '#app/components/common/text.jsx'
+import { useOpenServerPage } from '#app/components/common/use-open-server-page.js'
 import { Page } from '#app/components/layout/page.jsx'
 import { useServices } from '#app/hooks/use-services.js'
 
@@ -23,7 +24,8 @@ function resolveStatus ({ purchase, isUpgraded }) {
 
 /** A screen that starts the purchase of `tier` when it opens, and shows how it ends. */
 export function PurchasePanel ({ event: initialEvent, tier, header, onDone }) {
-  const { billing, serverUrl } = useServices()
+  const { billing } = useServices()
+  const openServerPage = useOpenServerPage()
   const [fromTier] = useState(initialEvent.tier)
   const event = useEvent(initialEvent.id).data ?? initialEvent
   const price = useTierPrice({ fromTier, tier })
@@ -45,7 +47,7 @@ export function PurchasePanel ({ event: initialEvent, tier, header, onDone }) {
   const actions = {
     pay: () => purchase.mutate({ canCharge: true }),
     confirm: () => purchase.mutate({ canCharge: false }),
-    support: () => Linking.openURL(`${serverUrl}/support`),
+    support: () => openServerPage('/support'),
     done: onDone
   }
 

@@ -32,23 +32,28 @@ export function TierField ({ fromTier, shotsPerGuest, value, onChange }) {
 
   return (
     <View style={styles.field}>
-      <OptionGroup label='Event size'>
-        {rows.map(({ tier, price }) => (
-          <OptionRow
-            key={tier}
-            {...describeTier({ tier, shotsPerGuest, isNarrow })}
-            trailing={<Price price={price} isCompact={hasLongPrice} />}
-            isSelected={tier === value}
-            onPress={() => onChange(tier)}
-          />
-        ))}
+      <View style={styles.rows}>
+        {rows.length > 0 && (
+          <OptionGroup label='Event size'>
+            {rows.map(({ tier, price }) => (
+              <OptionRow
+                key={tier}
+                {...describeTier({ tier, shotsPerGuest, isNarrow })}
+                trailing={<Price price={price} isCompact={hasLongPrice} />}
+                isSelected={tier === value}
+                onPress={() => onChange(tier)}
+              />
+            ))}
+          </OptionGroup>
+        )}
         {!offers && !error && <TierRowsSkeleton />}
-      </OptionGroup>
-      {!offers && error && (
-        <Notice icon='cloud-off-outline' message='The bigger sizes didn’t load.'>
-          <Button label='Try again' variant='outline' isCompact onPress={() => refetch()} />
-        </Notice>
-      )}
+        {!offers && error && (
+          <>
+            <Notice icon='cloud-off-outline' message='The bigger sizes didn’t load.' />
+            <Button label='Try again' icon='refresh' variant='secondary' onPress={() => refetch()} />
+          </>
+        )}
+      </View>
       {isStoreUnreachable && <Notice message='We can’t reach the store, so these prices are in US dollars.' />}
       <Text variant='secondary'>
         {isNewEvent
@@ -61,7 +66,7 @@ export function TierField ({ fromTier, shotsPerGuest, value, onChange }) {
 
 export function TierRowsSkeleton () {
   return (
-    <SkeletonGroup style={styles.skeleton}>
+    <SkeletonGroup style={styles.rows}>
       {[0, 1, 2, 3].map(index => <Skeleton key={index} height={ROW_HEIGHT} />)}
     </SkeletonGroup>
   )
@@ -74,6 +79,6 @@ function Price ({ price, isCompact }) {
 
 const styles = StyleSheet.create({
   field: { gap: spacing.lg },
-  skeleton: { gap: spacing.sm },
+  rows: { gap: spacing.sm },
   price: { maxWidth: '45%', textTransform: 'none' }
 })

@@ -21,7 +21,7 @@ export function CameraLayout ({ camera, look, header, overlay, children }) {
   return (
     <View style={styles.screen}>
       <Page theme='dark' header={header} banner={null} isScrollable={false}>
-        <View style={[styles.stage, { height: width * 4 / 3 }]}>
+        <View style={[styles.viewport, { height: width * 4 / 3 }]}>
           <View style={styles.frame}>
             {camera.viewfinderProps && (
               <View accessible role='img' aria-label='Viewfinder' style={styles.fill}>
@@ -59,9 +59,9 @@ function FlashSwitch ({ isOn, onPress }) {
 
 const styles = StyleSheet.create({
   screen: { flex: 1 },
-  stage: { flexShrink: 1, alignItems: 'center' },
+  viewport: { flexShrink: 1, alignItems: 'center' },
   frame: { height: '100%', aspectRatio: 3 / 4, overflow: 'hidden', backgroundColor: colors.dark.film },
-  fill: { position: 'absolute', top: 0, right: 0, bottom: 0, left: 0 },
+  fill: { position: 'absolute', inset: 0 },
   blink: { backgroundColor: colors.dark.background, pointerEvents: 'none' },
   screenFlash: { backgroundColor: colors.dark.screenFlash },
   flash: {

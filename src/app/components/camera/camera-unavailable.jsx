@@ -1,13 +1,13 @@
-import { Platform, View } from 'react-native'
+import { Platform, StyleSheet } from 'react-native'
 
 import { Button } from '#app/components/common/button.jsx'
-import { FramedSection } from '#app/components/common/framed-section.jsx'
 import { Icon } from '#app/components/common/icon.jsx'
+import { NumberedSteps } from '#app/components/common/numbered-steps.jsx'
 import { Text } from '#app/components/common/text.jsx'
 import { Page } from '#app/components/layout/page.jsx'
 import { useServices } from '#app/hooks/use-services.js'
-import { createThemedStyles } from '#app/styles/theme.jsx'
-import { sizes, spacing } from '#shared/tokens.js'
+import { formatCount } from '#shared/count-format.js'
+import { spacing } from '#shared/tokens.js'
 
 const CONTENT = {
   camera_denied: {
@@ -31,16 +31,16 @@ const CONTENT = {
   }
 }
 
-/** `lead` is a sentence before the explanation. Children follow the steps. */
-export function CameraUnavailable ({ errorCode, header, lead, onRetry, children }) {
-  const styles = useStyles()
+/** `shotsLeft` is the guest's, if there is one. Children follow the steps. */
+export function CameraUnavailable ({ errorCode, header, shotsLeft, onRetry, children }) {
   const { camera } = useServices()
   const { title, message, stepsTitle, steps } = CONTENT[errorCode]
   const isDenied = errorCode === 'camera_denied'
+  const rollStatus = shotsLeft ? `You have ${formatCount(shotsLeft, 'shot')} waiting. ` : ''
   const footer = (
     <>
       {isDenied && <Button label='Open Settings' icon='cog-outline' onPress={() => camera.openSettings()} />}
-      <Button label='Try again' variant={isDenied ? 'ghost' : 'primary'} onPress={() => onRetry()} />
+      <Button label='Try again' icon='refresh' variant={isDenied ? 'ghost' : 'primary'} onPress={() => onRetry()} />
     </>
   )
 
@@ -48,32 +48,13 @@ export function CameraUnavailable ({ errorCode, header, lead, onRetry, children 
     <Page header={header} banner={null} footer={footer} contentStyle={styles.content}>
       <Icon name='camera-off-outline' size={48} />
       <Text variant='headline'>{title}</Text>
-      <Text color='textSecondary'>{lead ? `${lead} ${message}` : message}</Text>
-      {steps && (
-        <FramedSection title={stepsTitle}>
-          {steps.map((step, index) => (
-            <View key={step} style={[styles.step, index > 0 && styles.divider]}>
-              <View style={styles.number}><Text variant='numeralSmall'>{index + 1}</Text></View>
-              <Text style={styles.stepText}>{step}</Text>
-            </View>
-          ))}
-        </FramedSection>
-      )}
+      <Text color='textSecondary'>{rollStatus + message}</Text>
+      {steps && <NumberedSteps title={stepsTitle} steps={steps} />}
       {children}
     </Page>
   )
 }
 
-const useStyles = createThemedStyles(colors => ({
-  content: { paddingTop: spacing.xl },
-  step: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: spacing.md },
-  divider: { borderTopWidth: sizes.border, borderColor: colors.divider },
-  number: {
-    minWidth: 36,
-    minHeight: 36,
-    alignItems: 'center',
-    justifyContent: 'center',
-    backgroundColor: colors.backgroundSecondary
-  },
-  stepText: { flex: 1 }
-}))
+const styles = StyleSheet.create({
+  content: { paddingTop: spacing.xl }
+})

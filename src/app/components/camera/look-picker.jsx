@@ -28,7 +28,7 @@ export function LookPicker ({ looks, sources, value, onChange, style }) {
           onPress={() => onChange(look)}
         >
           <View style={{ aspectRatio: ROW_ASPECT_RATIO / looks.length }}>
-            <Image source={sources[look]} contentFit='cover' accessibilityLabel='' style={styles.picture} />
+            <Image source={sources[look]} cachePolicy='memory' accessibilityLabel='' style={styles.picture} />
             {look === value && <View style={styles.ring} />}
           </View>
           <Text variant='label' color={look === value ? 'accentText' : undefined} maxFontSizeMultiplier={1.5}>

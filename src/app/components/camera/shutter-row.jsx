@@ -96,5 +96,5 @@ const styles = StyleSheet.create({
     borderColor: colors.dark.text,
     backgroundColor: colors.dark.filmFrame
   },
-  picture: { position: 'absolute', top: 0, right: 0, bottom: 0, left: 0 }
+  picture: { position: 'absolute', inset: 0 }
 })

@@ -40,6 +40,7 @@ export function TestShotComparison ({ shot, onClose }) {
         accessible
         accessibilityLabel={`Test shot in ${LOOKS[look].name}`}
         source={sources[look]}
+        cachePolicy='memory'
         contentFit='contain'
         transition={durationsMs.color}
         style={styles.picture}
@@ -50,8 +51,7 @@ export function TestShotComparison ({ shot, onClose }) {
         message='It is only on this phone, so it will be gone for good.'
         confirmLabel='Delete shot'
         isDestructive
-        isBusy={deletion.isPending}
-        error={deletion.error}
+        mutation={deletion}
         onConfirm={() => deletion.mutate(shot.id)}
         onClose={() => setIsConfirming(false)}
       />

@@ -6,7 +6,9 @@ import { useTestShotSources } from './use-test-shots.js'
 /** Fills its parent with the shot in the look that it was taken in. */
 export function TestShotPicture ({ shot }) {
   const sources = useTestShotSources(shot.id)
-  return <Image source={sources[shot.look]} contentFit='cover' accessibilityLabel='' style={styles.picture} />
+
+  // The default disk cache would keep a copy of a deleted shot.
+  return <Image source={sources[shot.look]} cachePolicy='memory' accessibilityLabel='' style={styles.picture} />
 }
 
 const styles = StyleSheet.create({

@@ -1,4 +1,4 @@
-import { ActivityIndicator } from 'react-native'
+import { ActivityIndicator, View } from 'react-native'
 
 import { createThemedStyles, useColors } from '#app/styles/theme.jsx'
 import { sizes, spacing } from '#shared/tokens.js'
@@ -25,6 +25,7 @@ export function Button ({ label, variant = 'primary', icon, isBusy, isCompact, d
       aria-label={label}
       aria-busy={isBusy}
       disabled={disabled || isBusy}
+      isDimmed={Boolean(disabled) && !isBusy}
       style={[styles.button, styles[variant], isCompact && styles.compact, style]}
       {...props}
     >
@@ -55,10 +56,13 @@ export function TileButton ({ icon, label, isBusy, isSizedByLabel, disabled, sty
       aria-label={label}
       aria-busy={isBusy}
       disabled={disabled || isBusy}
+      isDimmed={Boolean(disabled) && !isBusy}
       style={[styles.tile, isSizedByLabel ? styles.labelWidth : styles.equalWidth, style]}
       {...props}
     >
-      {isBusy ? <ActivityIndicator aria-hidden size='small' color={colors.text} /> : <Icon name={icon} />}
+      <View style={styles.tileIcon}>
+        {isBusy ? <ActivityIndicator aria-hidden size='small' color={colors.text} /> : <Icon name={icon} />}
+      </View>
       <Text variant='label' color='text' align='center' style={styles.tileLabel}>{label}</Text>
     </Touchable>
   )
@@ -86,13 +90,12 @@ const useStyles = createThemedStyles(colors => ({
     alignItems: 'center',
     justifyContent: 'center'
   },
+  tileIcon: { height: 22, justifyContent: 'center' },
   tileLabel: { minWidth: 56 },
   equalWidth: { flex: 1 },
   labelWidth: { flexGrow: 1 },
   tile: {
-    minHeight: 60,
     alignItems: 'center',
-    justifyContent: 'center',
     gap: spacing.xs,
     paddingVertical: spacing.sm,
     borderWidth: sizes.border,

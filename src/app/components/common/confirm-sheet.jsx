@@ -1,3 +1,4 @@
+import { useEffect } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import { describeError } from '#app/api/errors.js'
@@ -8,11 +9,19 @@ import { FieldError } from './field.jsx'
 import { Sheet } from './sheet.jsx'
 import { Text } from './text.jsx'
 
-/** Confirms an irreversible action; `message` names the consequence. */
+/**
+ * Confirms an irreversible action; `message` names the consequence. The sheet shows the progress
+ * and the error of `mutation`, and resets it on each opening.
+ */
 export function ConfirmSheet ({
-  isOpen, title, message, confirmLabel, cancelLabel = 'Cancel', isDestructive, isBusy, error,
-  onConfirm, onClose
+  isOpen, title, message, confirmLabel, cancelLabel = 'Cancel', isDestructive, mutation, onConfirm, onClose
 }) {
+  const { isPending: isBusy, error, reset } = mutation ?? {}
+
+  useEffect(() => {
+    if (isOpen) reset?.()
+  }, [isOpen, reset])
+
   return (
     <Sheet isOpen={isOpen} title={title} isDismissible={!isBusy} onClose={onClose}>
       <Text color='textSecondary'>{message}</Text>
@@ -31,5 +40,5 @@ export function ConfirmSheet ({
 }
 
 const styles = StyleSheet.create({
-  actions: { gap: spacing.md }
+  actions: { gap: spacing.sm }
 })

@@ -37,6 +37,6 @@ export function DisplayPanel ({ style, children, ...props }) {
 }
 
 const styles = StyleSheet.create({
-  background: { position: 'absolute', top: 0, right: 0, bottom: 0, left: 0, pointerEvents: 'none' },
+  background: { position: 'absolute', inset: 0, pointerEvents: 'none' },
   panel: { gap: spacing.sm, padding: spacing.lg, backgroundColor: colors.dark.background }
 })

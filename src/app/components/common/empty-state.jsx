@@ -9,9 +9,9 @@ import { Icon } from './icon.jsx'
 import { Text } from './text.jsx'
 
 /** Shows `icon`, or an unexposed film strip without one. Children are its actions. */
-export function EmptyState ({ icon, label, title, message, style, children }) {
+export function EmptyState ({ icon, label, title, message, children }) {
   return (
-    <View style={[styles.state, style]}>
+    <View style={styles.state}>
       {icon ? <Icon name={icon} size={48} /> : <FilmStrip frameCount={4} style={styles.strip} />}
       {label && <Text variant='label'>{label}</Text>}
       <Text variant='headline'>{title}</Text>
@@ -21,10 +21,10 @@ export function EmptyState ({ icon, label, title, message, style, children }) {
   )
 }
 
-export function ErrorState ({ error, title = 'That didn’t load', onRetry, isRetrying, style }) {
+export function ErrorState ({ error, onRetry }) {
   return (
-    <EmptyState icon='cloud-off-outline' title={title} message={describeError(error)} style={style}>
-      <Button label='Try again' icon='refresh' isBusy={isRetrying} onPress={() => onRetry()} />
+    <EmptyState icon='cloud-off-outline' title='That didn’t load' message={describeError(error)}>
+      <Button label='Try again' icon='refresh' onPress={() => onRetry()} />
     </EmptyState>
   )
 }

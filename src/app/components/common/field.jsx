@@ -62,10 +62,26 @@ export function TextField ({ label, error, hint, style, inputStyle, onBlur, onFo
         selectionColor={colors.accent}
         onFocus={handleFocus}
         onBlur={handleBlur}
-        style={[styles.input, isFocused && styles.focused, error && styles.invalid, inputStyle]}
+        style={[styles.input, inputStyle, isFocused && styles.focused, error && styles.invalid]}
         {...props}
       />
     </Field>
+  )
+}
+
+/** A compact field that filters a list. Its `label` is the placeholder. */
+export function SearchField ({ label, ...props }) {
+  const styles = useStyles()
+
+  return (
+    <TextField
+      aria-label={label}
+      placeholder={label}
+      autoCorrect={false}
+      enterKeyHint='search'
+      inputStyle={styles.search}
+      {...props}
+    />
   )
 }
 
@@ -81,6 +97,7 @@ const useStyles = createThemedStyles(colors => ({
     fontFamily: fontFamilies.text,
     fontSize: fontSizes.title
   },
+  search: { minHeight: sizes.touchTarget, borderColor: colors.border },
   focused: {
     borderColor: colors.accent,
     outlineColor: colors.accent,

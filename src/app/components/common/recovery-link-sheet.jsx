@@ -27,7 +27,7 @@ export function RecoveryLinkSheet ({
     <Sheet isOpen={isOpen} title={title} onClose={onClose}>
       <Text color='textSecondary'>{message}</Text>
       {error ? <FieldError message={describeError(error)} /> : <LinkCode link={link} label={codeLabel} />}
-      <SheetActions onQuietPress={onClose}>
+      <SheetActions onClose={onClose}>
         {error
           ? <Button label='Try again' icon='refresh' onPress={() => onRetry()} />
           : <Button label='Share link' icon='link-variant' disabled={!link} onPress={shareLink} />}

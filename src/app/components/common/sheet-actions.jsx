@@ -4,12 +4,12 @@ import { spacing } from '#shared/tokens.js'
 
 import { Button } from './button.jsx'
 
-/** A sheet's buttons, above a last, quiet one. */
-export function SheetActions ({ quietLabel = 'Close', onQuietPress, children }) {
+/** A sheet's buttons, above the one that closes it. */
+export function SheetActions ({ closeLabel = 'Close', onClose, children }) {
   return (
     <View style={styles.actions}>
       {children}
-      <Button label={quietLabel} variant='ghost' onPress={() => onQuietPress()} />
+      <Button label={closeLabel} variant='ghost' onPress={() => onClose()} />
     </View>
   )
 }

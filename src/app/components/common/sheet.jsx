@@ -9,6 +9,7 @@ import { useIsScreenActive, useScreenOverlay } from '#app/hooks/use-screen.js'
 import { colors, durationsMs, spacing } from '#shared/tokens.js'
 
 import { Text } from './text.jsx'
+import { useSheetFade } from './use-sheet-fade.jsx'
 
 const ANIMATION_CONFIG = { duration: durationsMs.geometry }
 
@@ -35,38 +36,53 @@ export function Sheet ({ isOpen, ...props }) {
 
 function PresentedSheet ({ isOpen, title, isDismissible = true, onClose, onHidden, children }) {
   const modalRef = useRef(null)
-  const isOpenRef = useRef(isOpen)
+  const latestPropsRef = useRef({ isOpen, onClose })
+  const { FadeContainer, fadeOutMs } = useSheetFade(isOpen)
   const insets = useSafeAreaInsets()
   const keyboardHeight = useKeyboardState(state => (state.isVisible ? state.height : 0))
 
   useEffect(() => {
-    isOpenRef.current = isOpen
+    latestPropsRef.current = { isOpen, onClose }
+  })
+
+  useEffect(() => {
     Keyboard.dismiss()
-    if (isOpen) modalRef.current.present()
-    else modalRef.current.dismiss()
-  }, [isOpen])
+    if (isOpen) {
+      modalRef.current.present()
+      return
+    }
+
+    const timer = setTimeout(() => modalRef.current.dismiss(), fadeOutMs)
+    return () => clearTimeout(timer)
+  }, [isOpen, fadeOutMs])
+
+  // The library may call an earlier render's handler, also after an unmount, hence the refs.
+  const requestClose = useCallback(() => {
+    if (latestPropsRef.current.isOpen) latestPropsRef.current.onClose()
+  }, [])
+
+  function handleDismiss () {
+    if (!modalRef.current) return
+    onHidden()
+    requestClose()
+  }
 
   useScreenOverlay(isOpen)
   useBackHandler(() => isDismissible && onClose(), { enabled: isOpen })
 
+  // A press keeps the sheet at index 0, so that it closes through `isOpen`, with the fade.
   const renderBackdrop = useCallback(props => (
     <BottomSheetBackdrop
       {...props}
       appearsOnIndex={0}
       disappearsOnIndex={-1}
       opacity={1}
-      pressBehavior={isDismissible ? 'close' : 'none'}
+      pressBehavior={isDismissible ? 0 : 'none'}
+      onPress={requestClose}
       accessibilityLabel='Dismiss'
       style={[props.style, styles.backdrop]}
     />
-  ), [isDismissible])
-
-  // The library may call an earlier render's handler, also after an unmount, hence the refs.
-  function handleDismiss () {
-    if (!modalRef.current) return
-    onHidden()
-    if (isOpenRef.current) onClose()
-  }
+  ), [isDismissible, requestClose])
 
   return (
     <BottomSheetModal
@@ -79,6 +95,7 @@ function PresentedSheet ({ isOpen, title, isDismissible = true, onClose, onHidde
       animationConfigs={ANIMATION_CONFIG}
       enablePanDownToClose={isDismissible}
       enableContentPanningGesture={false}
+      containerComponent={FadeContainer}
       backdropComponent={renderBackdrop}
       backgroundComponent={SheetBackground}
       handleComponent={SheetHandle}
@@ -110,14 +127,14 @@ function SheetBackground ({ style }) {
 }
 
 function SheetHandle () {
-  return <View style={styles.gripArea}><View style={styles.grip} /></View>
+  return <View style={styles.indicatorArea}><View style={styles.indicator} /></View>
 }
 
 const styles = StyleSheet.create({
   backdrop: { backgroundColor: colors.light.backdrop },
   background: { backgroundColor: colors.light.backgroundElevated, pointerEvents: 'none' },
-  gripArea: { alignItems: 'center', paddingTop: spacing.md, paddingBottom: spacing.lg },
-  grip: { width: 40, height: 3, backgroundColor: colors.light.border },
+  indicatorArea: { alignItems: 'center', paddingTop: spacing.md, paddingBottom: spacing.lg },
+  indicator: { width: 40, height: 3, backgroundColor: colors.light.border },
   content: { gap: spacing.lg, paddingHorizontal: spacing.page },
   closing: { pointerEvents: 'none' }
 })

@@ -1,9 +1,7 @@
 import { Pressable, StyleSheet } from 'react-native'
 
 /** A Pressable with a role and the app's pressed and disabled feedback. */
-export function Touchable ({ role = 'button', disabled, style, ...props }) {
-  const isDimmed = disabled && !props['aria-busy']
-
+export function Touchable ({ role = 'button', disabled, isDimmed = disabled, style, ...props }) {
   return (
     <Pressable
       role={role}

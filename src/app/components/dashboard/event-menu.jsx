@@ -24,6 +24,7 @@ export function EventMenu ({ event }) {
   const goBack = useGoBack()
   const [openSheet, setOpenSheet] = useState(null)
   const closeSheet = () => setOpenSheet(null)
+  const confirmDeletion = () => setOpenSheet('delete')
 
   const deleteEvent = useDeleteEvent({
     eventId: event.id,
@@ -36,11 +37,6 @@ export function EventMenu ({ event }) {
   function openTestCamera () {
     closeSheet()
     navigate(buildTestCameraPath({ look: event.default_look }))
-  }
-
-  function confirmDeletion () {
-    deleteEvent.reset()
-    setOpenSheet('delete')
   }
 
   return (
@@ -58,8 +54,7 @@ export function EventMenu ({ event }) {
         message={describeDeletion(event)}
         confirmLabel='Delete for good'
         isDestructive
-        isBusy={deleteEvent.isPending}
-        error={deleteEvent.error}
+        mutation={deleteEvent}
         onConfirm={() => deleteEvent.mutate()}
         onClose={closeSheet}
       />

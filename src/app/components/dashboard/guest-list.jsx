@@ -4,11 +4,11 @@ import { Keyboard, View } from 'react-native'
 import { useKeyboardState } from 'react-native-keyboard-controller'
 import { useNavigate } from 'react-router-native'
 
-import { searchGuests } from '#app/album/search-guests.js'
+import { MIN_SEARCHABLE_GUEST_COUNT, searchGuests } from '#app/album/search-guests.js'
 import { describeError } from '#app/api/errors.js'
 import { useGuests } from '#app/api/guests.js'
 import { Button } from '#app/components/common/button.jsx'
-import { TextField } from '#app/components/common/field.jsx'
+import { SearchField } from '#app/components/common/field.jsx'
 import { FrameHeading } from '#app/components/common/framed-section.jsx'
 import { Skeleton, SkeletonGroup } from '#app/components/common/skeleton.jsx'
 import { Text } from '#app/components/common/text.jsx'
@@ -19,8 +19,6 @@ import { createThemedStyles } from '#app/styles/theme.jsx'
 import { sizes, spacing } from '#shared/tokens.js'
 
 import { GuestRow } from './guest-row.jsx'
-
-const MIN_SEARCHABLE_COUNT = 9
 
 const EMPTY_MESSAGES = {
   draft: 'No guests yet. Share the QR code now, and they can join once you’re live.',
@@ -38,7 +36,7 @@ function ListPlaceholder ({ query, event, searchText }) {
     return (
       <>
         <Text variant='secondary'>{describeError(query.error)}</Text>
-        <Button label='Try again' variant='secondary' onPress={() => query.refetch()} />
+        <Button label='Try again' icon='refresh' variant='secondary' onPress={() => query.refetch()} />
       </>
     )
   }
@@ -94,18 +92,14 @@ export function GuestList ({ event, overview, onRefresh }) {
     <View>
       {!isSearching && overview}
       <FrameHeading title={`Guests ${event.guest_count}`} />
-      {(isSearching || query.data?.length >= MIN_SEARCHABLE_COUNT) && (
+      {(isSearching || query.data?.length >= MIN_SEARCHABLE_GUEST_COUNT) && (
         <View style={styles.search}>
-          <TextField
-            aria-label='Search guests'
-            placeholder='Search guests'
+          <SearchField
+            label='Search guests'
             value={searchText ?? ''}
-            autoCorrect={false}
-            enterKeyHint='search'
             onFocus={() => updateSearch(searchText ?? '')}
             onChangeText={updateSearch}
             style={styles.searchField}
-            inputStyle={styles.searchInput}
           />
           {isSearching && <Button label='Done' variant='ghost' isCompact onPress={endSearch} />}
         </View>
@@ -136,7 +130,7 @@ export function GuestList ({ event, overview, onRefresh }) {
 }
 
 const useStyles = createThemedStyles(colors => ({
-  content: { paddingHorizontal: spacing.page, paddingTop: spacing.xs },
+  content: { paddingHorizontal: spacing.page, paddingTop: spacing.sm },
   search: {
     flexDirection: 'row',
     paddingHorizontal: spacing.md,
@@ -146,7 +140,6 @@ const useStyles = createThemedStyles(colors => ({
     borderColor: colors.border
   },
   searchField: { flex: 1 },
-  searchInput: { minHeight: sizes.touchTarget, borderColor: colors.border },
   placeholder: {
     gap: spacing.md,
     padding: spacing.md,

@@ -1,6 +1,7 @@
 import { memo } from 'react'
 import { useWindowDimensions, View } from 'react-native'
 
+import { Icon } from '#app/components/common/icon.jsx'
 import { SegmentGauge } from '#app/components/common/segment-gauge.jsx'
 import { Text } from '#app/components/common/text.jsx'
 import { Touchable } from '#app/components/common/touchable.jsx'
@@ -11,8 +12,9 @@ import { sizes, spacing } from '#shared/tokens.js'
 const NARROW_WINDOW_WIDTH = 360
 const NARROW_SEGMENT_COUNT = 8
 
+// Skips emoji, whose first code point alone can be a different picture.
 function getInitial (name) {
-  return Array.from(name)[0]
+  return name.match(/[\p{L}\p{N}]/u)?.[0]
 }
 
 /** Draws its part of the list's frame, because the rows are virtualised. */
@@ -21,6 +23,7 @@ export const GuestRow = memo(function GuestRow ({ guest, shotsPerGuest, isLast, 
   const shotsLeft = shotsPerGuest - guest.shots_used
   const { width } = useWindowDimensions()
   const segmentCount = width < NARROW_WINDOW_WIDTH ? NARROW_SEGMENT_COUNT : shotsPerGuest
+  const initial = getInitial(guest.display_name)
   const usage = `${guest.shots_used} taken · ${shotsLeft} left`
 
   return (
@@ -31,7 +34,9 @@ export const GuestRow = memo(function GuestRow ({ guest, shotsPerGuest, isLast, 
         style={[styles.row, !isLast && styles.divider]}
       >
         <View style={styles.avatar}>
-          <Text variant='numeralSmall' allowFontScaling={false}>{getInitial(guest.display_name)}</Text>
+          {initial
+            ? <Text variant='numeralSmall' allowFontScaling={false}>{initial}</Text>
+            : <Icon name='account-outline' />}
         </View>
         <View style={styles.details}>
           <Text numberOfLines={1}>{guest.display_name}</Text>

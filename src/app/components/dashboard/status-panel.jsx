@@ -14,7 +14,7 @@ const ICONS = { draft: 'circle-outline', live: 'circle', ended: 'lock-outline', 
 
 function formatRevealRule (event) {
   if (event.reveal_mode === 'delayed') return `+${event.reveal_delay_hours}h`
-  return event.reveal_mode === 'instant' ? 'Now' : 'End'
+  return event.reveal_mode === 'instant' ? 'Instant' : 'At end'
 }
 
 function Figure ({ label, value }) {

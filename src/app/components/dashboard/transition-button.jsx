@@ -11,19 +11,13 @@ function TransitionButton ({ event, transition, label, variant, ...confirmation 
   const [isConfirming, setIsConfirming] = useState(false)
   const mutation = useEventTransition({ eventId: event.id, transition })
 
-  function openConfirmation () {
-    mutation.reset()
-    setIsConfirming(true)
-  }
-
   return (
     <>
-      <Button label={label} variant={variant} onPress={openConfirmation} />
+      <Button label={label} variant={variant} onPress={() => setIsConfirming(true)} />
       <ConfirmSheet
         {...confirmation}
         isOpen={isConfirming}
-        isBusy={mutation.isPending}
-        error={mutation.error}
+        mutation={mutation}
         onConfirm={() => mutation.mutate(undefined, { onSuccess: () => setIsConfirming(false) })}
         onClose={() => setIsConfirming(false)}
       />

@@ -4,6 +4,7 @@ import { describeError, getErrorCode } from '#app/api/errors.js'
 import { isExportBuilding } from '#app/api/exports.js'
 import { Button } from '#app/components/common/button.jsx'
 import { FieldError } from '#app/components/common/field.jsx'
+import { SheetActions } from '#app/components/common/sheet-actions.jsx'
 import { Text } from '#app/components/common/text.jsx'
 import { formatCount, formatNumber } from '#shared/count-format.js'
 import { getErrorMessage } from '#shared/messages.js'
@@ -11,7 +12,6 @@ import { formatDate } from '#shared/time-format.js'
 
 import { formatByteProgress, formatBytes } from './format-bytes.js'
 import { ProgressPanel } from './progress-panel.jsx'
-import { SheetActions } from '#app/components/common/sheet-actions.jsx'
 
 export function ExportStatus ({
   albumExport, error, download, onRequest, onShareLink, onShareFile, onClose
@@ -62,7 +62,7 @@ function ProblemView ({ label, message, retryLabel, onRetry, onClose }) {
     <>
       <ProgressPanel label={label} fraction={0} />
       <FieldError message={message} />
-      <SheetActions onQuietPress={onClose}>
+      <SheetActions onClose={onClose}>
         {retryLabel && <Button label={retryLabel} icon='refresh' onPress={onRetry} />}
       </SheetActions>
     </>
@@ -80,7 +80,7 @@ function BuildView ({ albumExport, onClose, children }) {
         fraction={photoCount > 0 ? builtCount / photoCount : 0}
       />
       <Text variant='secondary'>Every photo goes into one ZIP file. This carries on if you leave.</Text>
-      <SheetActions onQuietPress={onClose}>{children}</SheetActions>
+      <SheetActions onClose={onClose}>{children}</SheetActions>
     </>
   )
 }
@@ -104,7 +104,7 @@ function DownloadView ({ albumExport, download, onShareFile, onClose, children }
           `The link works for anyone until ${formatDate(albumExport.expires_at)}.`}
       </Text>
       <FieldError message={error && describeError(error)} />
-      <SheetActions quietLabel={status === 'pending' ? 'Cancel' : 'Close'} onQuietPress={onClose}>
+      <SheetActions closeLabel={status === 'pending' ? 'Cancel' : 'Close'} onClose={onClose}>
         {status === 'idle' && (
           <Button label='Download' icon='tray-arrow-down' onPress={() => download.start()} />
         )}

@@ -8,6 +8,7 @@ import { useSession } from '#app/api/session.jsx'
 import { Button } from '#app/components/common/button.jsx'
 import { FieldError } from '#app/components/common/field.jsx'
 import { showError } from '#app/components/common/flash-messages.jsx'
+import { SheetActions } from '#app/components/common/sheet-actions.jsx'
 import { Sheet } from '#app/components/common/sheet.jsx'
 import { Text } from '#app/components/common/text.jsx'
 import { useServices } from '#app/hooks/use-services.js'
@@ -15,7 +16,6 @@ import { useTransfer } from '#app/hooks/use-transfer.js'
 import { formatCount, formatNumber } from '#shared/count-format.js'
 
 import { ProgressPanel } from './progress-panel.jsx'
-import { SheetActions } from '#app/components/common/sheet-actions.jsx'
 
 /** Saves `photos`, which are one guest's when `guestName` is set. It waits until `isComplete`. */
 export function SaveAllButton ({ photos, totalCount, isComplete, guestName, style }) {
@@ -93,7 +93,7 @@ function SavingView ({ transfer, savedCount, totalCount, guestName, canStart, on
           : `${subject} for your photo library, each on the day it was taken.`}
       </Text>
       <FieldError message={transfer.error && describeError(transfer.error)} />
-      <SheetActions quietLabel={isRunning ? 'Cancel' : 'Close'} onQuietPress={onClose}>
+      <SheetActions closeLabel={isRunning ? 'Cancel' : 'Close'} onClose={onClose}>
         {!isRunning && (
           <Button
             label={savedCount > 0 ? `Save the other ${remainingCount}` : 'Save to Photos'}
@@ -117,7 +117,7 @@ function SavedView ({ totalCount, onSaveAgain, onClose }) {
     <>
       <ProgressPanel label='All saved' detail={`${count} / ${count}`} fraction={1} />
       <Text variant='secondary'>Find them in your photo library, on the day they were taken.</Text>
-      <SheetActions quietLabel='Done' onQuietPress={onClose}>
+      <SheetActions closeLabel='Done' onClose={onClose}>
         <Button label='Save a second copy' variant='secondary' onPress={onSaveAgain} />
       </SheetActions>
     </>

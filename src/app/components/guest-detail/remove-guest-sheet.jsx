@@ -1,15 +1,13 @@
 import { ConfirmSheet } from '#app/components/common/confirm-sheet.jsx'
 import { formatCount } from '#shared/count-format.js'
 
-export function RemoveGuestSheet ({ guest, removal, ...props }) {
+export function RemoveGuestSheet ({ guest, ...props }) {
   return (
     <ConfirmSheet
       title={`Remove ${guest.display_name}?`}
       message={describeConsequence(guest.photo_count)}
       confirmLabel='Remove guest'
       isDestructive
-      isBusy={removal.isPending}
-      error={removal.error}
       {...props}
     />
   )

@@ -3,7 +3,6 @@ import { StyleSheet, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
 import { SavePhotoAction, SharePhotoAction } from '#app/components/album/photo-actions.jsx'
-import { PhotoGridSkeleton } from '#app/components/album/photo-grid-skeleton.jsx'
 import { PhotoGrid } from '#app/components/album/photo-grid.jsx'
 import { PhotoViewer } from '#app/components/album/photo-viewer.jsx'
 import { BackToCameraButton } from '#app/components/camera/back-to-camera-button.jsx'
@@ -46,6 +45,7 @@ function useRevealFeedback ({ session, shouldPlay }) {
 /** The unlocked album: everyone's photos, or the guest's own. */
 export function AlbumScreen ({ session, snapshot, onBackToCamera }) {
   const { event, guest, rollTiles, pendingCount } = snapshot
+  const isLive = snapshot.screen === 'camera'
   const imageHeaders = useDeviceHeaders()
   const insets = useSafeAreaInsets()
   const album = useAlbum(session)
@@ -67,7 +67,7 @@ export function AlbumScreen ({ session, snapshot, onBackToCamera }) {
   const heading = (
     <View style={styles.heading}>
       <View style={styles.title}>
-        <Text variant='label'>{onBackToCamera ? 'Developing as you shoot' : 'Fresh from the lab'}</Text>
+        <Text variant='label'>{isLive ? 'Developing as you shoot' : 'Fresh from the lab'}</Text>
         <Text variant={getEventNameVariant(event.name)}>{event.name}</Text>
       </View>
       <AlbumTabs tabs={tabs} value={tabId} onChange={setTabId} />
@@ -76,6 +76,10 @@ export function AlbumScreen ({ session, snapshot, onBackToCamera }) {
       )}
       <RefusedShots session={session} snapshot={snapshot} />
     </View>
+  )
+
+  const emptyState = (
+    <EmptyAlbum status={status} isOwn={tabId === 'own'} isLive={isLive} onRetry={() => session.wake()} />
   )
 
   const renderActions = photo => (
@@ -92,7 +96,7 @@ export function AlbumScreen ({ session, snapshot, onBackToCamera }) {
         <Page
           header={<Header onBack={onBackToCamera}><RecoveryLinkButton session={session} /></Header>}
           banner={<GuestBanner snapshot={snapshot} />}
-          footer={onBackToCamera && <BackToCameraButton onPress={onBackToCamera} />}
+          footer={isLive && <BackToCameraButton onPress={onBackToCamera} />}
           isScrollable={false}
         >
           <PhotoGrid
@@ -100,8 +104,9 @@ export function AlbumScreen ({ session, snapshot, onBackToCamera }) {
             imageHeaders={imageHeaders}
             revealKey={`guest:${event.id}`}
             header={heading}
-            empty={<EmptyAlbum status={status} isOwn={tabId === 'own'} onRetry={() => session.wake()} />}
-            bottomInset={onBackToCamera ? 0 : insets.bottom}
+            empty={emptyState}
+            isLoading={status === 'loading'}
+            bottomInset={isLive ? 0 : insets.bottom}
             onOpenPhoto={openPhoto}
           />
         </Page>
@@ -121,24 +126,16 @@ export function AlbumScreen ({ session, snapshot, onBackToCamera }) {
   )
 }
 
-function EmptyAlbum ({ status, isOwn, onRetry }) {
-  if (status === 'loading') return <PhotoGridSkeleton />
-  if (status === 'error') {
-    return <ErrorState error={{ code: 'network_error' }} onRetry={onRetry} style={styles.empty} />
-  }
+function EmptyAlbum ({ status, isOwn, isLive, onRetry }) {
+  if (status === 'error') return <ErrorState error={{ code: 'network_error' }} onRetry={onRetry} />
+  if (isOwn) return <EmptyState title='Nothing on this roll' message='You have no shots in the album.' />
 
-  return (
-    <EmptyState
-      title={isOwn ? 'Nothing on your roll' : 'No photos here'}
-      message={isOwn ? 'Your own shots show up here.' : 'Photos show up here as soon as they reach us.'}
-      style={styles.empty}
-    />
-  )
+  const message = isLive ? 'Be the first to take one.' : 'Nobody took a photo at this event.'
+  return <EmptyState title='No photos here' message={message} />
 }
 
 const styles = StyleSheet.create({
   screen: { flex: 1 },
   heading: { gap: spacing.md, paddingHorizontal: spacing.page, paddingBottom: spacing.xs },
-  title: { gap: spacing.xs },
-  empty: { paddingHorizontal: spacing.page, paddingTop: spacing.xxl }
+  title: { gap: spacing.xs }
 })

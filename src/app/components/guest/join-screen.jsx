@@ -1,5 +1,5 @@
 import { useRef, useState } from 'react'
-import { Keyboard, Linking, StyleSheet, View } from 'react-native'
+import { Keyboard, StyleSheet, View } from 'react-native'
 
 import { CameraUnavailable } from '#app/components/camera/camera-unavailable.jsx'
 import { LookPicker } from '#app/components/camera/look-picker.jsx'
@@ -10,28 +10,21 @@ import { TextField } from '#app/components/common/field.jsx'
 import { showError } from '#app/components/common/flash-messages.jsx'
 import { Notice } from '#app/components/common/notice.jsx'
 import { Text } from '#app/components/common/text.jsx'
-import { Touchable } from '#app/components/common/touchable.jsx'
 import { Header } from '#app/components/layout/header.jsx'
 import { Page } from '#app/components/layout/page.jsx'
-import { useServices } from '#app/hooks/use-services.js'
+import { describeNameError, describeReveal, HOST_ONLY_NOTICE } from '#shared/guest/wording.js'
 import bwSample from '#shared/looks/samples/sunset-bw.webp'
 import normalSample from '#shared/looks/samples/sunset-normal.webp'
 import retroSample from '#shared/looks/samples/sunset-retro.webp'
-import { getErrorMessage } from '#shared/messages.js'
 import { MAX_GUEST_NAME_LENGTH, validateName } from '#shared/names.js'
-import { sizes, spacing } from '#shared/tokens.js'
+import { spacing } from '#shared/tokens.js'
 
-import { getRevealLabel } from './describe-reveal.js'
 import { getEventNameVariant } from './event-name-variant.js'
 import { GuestBanner } from './guest-banner.jsx'
+import { LegalLinks } from './legal-links.jsx'
 import { RecoveryHint } from './recovery-hint.jsx'
 
 const LOOK_SAMPLES = { normal: normalSample, retro: retroSample, bw: bwSample }
-const LEGAL_PAGES = [
-  { label: 'Terms', path: '/terms' },
-  { label: 'Privacy', path: '/privacy' },
-  { label: 'Support', path: '/support' }
-]
 
 export function JoinScreen ({ session, snapshot }) {
   const { event } = snapshot
@@ -50,7 +43,7 @@ export function JoinScreen ({ session, snapshot }) {
   async function joinEvent () {
     const errorCode = validateName(name, MAX_GUEST_NAME_LENGTH)
     if (errorCode) {
-      setNameError(getErrorMessage(errorCode))
+      setNameError(describeNameError(errorCode))
       nameInputRef.current.focus()
       return
     }
@@ -71,7 +64,7 @@ export function JoinScreen ({ session, snapshot }) {
       <CameraUnavailable
         errorCode={cameraDevices.errorCode}
         header={<Header title={event.name} />}
-        lead={`Your ${event.shots_per_guest} shots are waiting.`}
+        shotsLeft={event.shots_per_guest}
         onRetry={joinEvent}
       />
     )
@@ -93,14 +86,10 @@ export function JoinScreen ({ session, snapshot }) {
         <Text variant='numeralLarge'>{event.shots_per_guest}</Text>
         <View style={styles.panelText}>
           <Text variant='displayLabel'>Shots on your roll</Text>
-          <Text variant='displayLabel' color='textSecondary'>
-            {getRevealLabel({ event, now: session.now() })}
-          </Text>
+          <Text variant='displayLabel' color='textSecondary'>{describeReveal(event, session.now())}</Text>
         </View>
       </DisplayPanel>
-      {event.visibility === 'host_only' && (
-        <Notice icon='lock-outline' message='Only the host will see this album, your own shots included.' />
-      )}
+      {event.visibility === 'host_only' && <Notice icon='lock-outline' message={HOST_ONLY_NOTICE} />}
       <LookPicker
         looks={snapshot.allowedLooks}
         sources={LOOK_SAMPLES}
@@ -110,7 +99,7 @@ export function JoinScreen ({ session, snapshot }) {
       <TextField
         ref={nameInputRef}
         label='Your name'
-        hint='We’ll ask to use your camera next.'
+        hint='No account needed. We’ll ask to use your camera next.'
         error={nameError}
         value={name}
         onChangeText={changeName}
@@ -118,37 +107,19 @@ export function JoinScreen ({ session, snapshot }) {
         autoCapitalize='words'
         autoComplete='given-name'
         autoCorrect={false}
-        returnKeyType='go'
+        enterKeyHint='go'
       />
-      <RecoveryHint />
-      <LegalLinks />
-    </Page>
-  )
-}
-
-function LegalLinks () {
-  const { serverUrl } = useServices()
-  const openPage = path => Linking.openURL(serverUrl + path)
-
-  return (
-    <View>
-      <Text variant='secondary'>By joining you agree to the terms.</Text>
-      <View style={styles.links}>
-        {LEGAL_PAGES.map(({ label, path }) => (
-          <Touchable key={path} role='link' style={styles.link} onPress={() => openPage(path)}>
-            <Text variant='secondary' style={styles.linkText}>{label}</Text>
-          </Touchable>
-        ))}
+      <View>
+        <RecoveryHint />
+        <Text variant='secondary'>By joining you agree to the terms.</Text>
+        <LegalLinks />
       </View>
-    </View>
+    </Page>
   )
 }
 
 const styles = StyleSheet.create({
   heading: { gap: spacing.sm },
   panel: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: spacing.md },
-  panelText: { flex: 1, gap: spacing.xs },
-  links: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.xl },
-  link: { minWidth: sizes.touchTarget, minHeight: sizes.touchTarget, justifyContent: 'center' },
-  linkText: { textDecorationLine: 'underline' }
+  panelText: { flex: 1, gap: spacing.xs }
 })

@@ -1,81 +1,52 @@
-import { View } from 'react-native'
-import { useNavigate } from 'react-router-native'
+import { useMutation } from '@tanstack/react-query'
+import { useState } from 'react'
 
-import { DisplayPanel } from '#app/components/common/display-panel.jsx'
+import { ConfirmSheet } from '#app/components/common/confirm-sheet.jsx'
 import { FramedSection } from '#app/components/common/framed-section.jsx'
-import { Icon } from '#app/components/common/icon.jsx'
-import { Text } from '#app/components/common/text.jsx'
-import { Touchable } from '#app/components/common/touchable.jsx'
-import { useJoinedEvents } from '#app/guest/guest-sessions-provider.jsx'
-import { buildGuestPath } from '#app/routes.js'
-import { createThemedStyles } from '#app/styles/theme.jsx'
-import { formatCount } from '#shared/count-format.js'
-import { formatDateTime, padNumber } from '#shared/time-format.js'
-import { sizes, spacing } from '#shared/tokens.js'
+import { useJoinedEvents, useRemoveJoinedEvent } from '#app/guest/guest-sessions-provider.jsx'
 
-function getSummary ({ screen, shotsLeft, event }) {
-  switch (screen) {
-    case 'camera':
-      return {
-        numeral: padNumber(shotsLeft),
-        text: shotsLeft > 0 ? `${formatCount(shotsLeft, 'shot')} left` : 'Roll finished'
-      }
-    case 'roll':
-      return { icon: 'lock-outline', text: `Develops ${formatDateTime(event.reveal_at)}` }
-    case 'album':
-      return { icon: 'image-multiple-outline', text: 'The album is ready' }
-    case 'private':
-      return { icon: 'eye-off-outline', text: 'Private album' }
-    case 'removed':
-      return { icon: 'account-off-outline', text: 'The host removed you' }
-    case 'not_found':
-      return { icon: 'trash-can-outline', text: 'Deleted by the host' }
-    default:
-      return { icon: 'ticket-outline', text: 'Open the invitation' }
-  }
+import { JoinedEventRow } from './joined-event-row.jsx'
+
+function describeRemoval ({ event, screen }) {
+  const removal = `“${event.name}” leaves this list.`
+  if (screen === 'not_found' || screen === 'removed') return removal
+  return `${removal} Your photos stay in its album, and its link brings your roll back.`
 }
 
-/** The events that this phone has joined as a guest. Renders nothing when there are none. */
-export function JoinedEventList ({ style }) {
+/** The events that this phone has joined as a guest. Shows nothing when there are none. */
+export function JoinedEventList () {
   const joinedEvents = useJoinedEvents().filter(({ snapshot }) => snapshot.event)
-  if (joinedEvents.length === 0) return null
+  const [confirmation, setConfirmation] = useState({ isOpen: false })
+  const closeConfirmation = () => setConfirmation(latest => ({ ...latest, isOpen: false }))
+  const removal = useMutation({ mutationFn: useRemoveJoinedEvent(), onSuccess: closeConfirmation })
+
+  function openConfirmation ({ joinCode, snapshot }) {
+    setConfirmation({ isOpen: true, joinCode, message: describeRemoval(snapshot) })
+  }
 
   return (
-    <FramedSection title='Your rolls' style={style}>
-      {joinedEvents.map((joinedEvent, index) => (
-        <JoinedEventRow key={joinedEvent.joinCode} {...joinedEvent} isFirst={index === 0} />
-      ))}
-    </FramedSection>
+    <>
+      {joinedEvents.length > 0 && (
+        <FramedSection title='Your rolls'>
+          {joinedEvents.map((joinedEvent, index) => (
+            <JoinedEventRow
+              key={joinedEvent.joinCode}
+              joinedEvent={joinedEvent}
+              isFirst={index === 0}
+              onRemove={() => openConfirmation(joinedEvent)}
+            />
+          ))}
+        </FramedSection>
+      )}
+      <ConfirmSheet
+        isOpen={confirmation.isOpen}
+        title='Remove this roll?'
+        message={confirmation.message}
+        confirmLabel='Remove from list'
+        mutation={removal}
+        onConfirm={() => removal.mutate(confirmation.joinCode)}
+        onClose={closeConfirmation}
+      />
+    </>
   )
 }
-
-function JoinedEventRow ({ joinCode, snapshot, isFirst }) {
-  const styles = useStyles()
-  const navigate = useNavigate()
-  const { numeral, icon, text } = getSummary(snapshot)
-  const description = snapshot.pendingCount > 0 ? `${text} · ${snapshot.pendingCount} pending` : text
-
-  return (
-    <Touchable
-      aria-label={`${snapshot.event.name}, ${description}`}
-      style={[styles.row, !isFirst && styles.divider]}
-      onPress={() => navigate(buildGuestPath({ joinCode }))}
-    >
-      <DisplayPanel style={styles.display}>
-        {icon ? <Icon name={icon} /> : <Text variant='numeralSmall' allowFontScaling={false}>{numeral}</Text>}
-      </DisplayPanel>
-      <View style={styles.text}>
-        <Text variant='bodyBold' numberOfLines={2}>{snapshot.event.name}</Text>
-        <Text variant='secondary'>{description}</Text>
-      </View>
-      <Icon name='chevron-right' size={20} color='textSecondary' />
-    </Touchable>
-  )
-}
-
-const useStyles = createThemedStyles(colors => ({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: spacing.md },
-  divider: { borderTopWidth: sizes.border, borderColor: colors.divider },
-  display: { width: 48, height: 48, alignItems: 'center', justifyContent: 'center', padding: 0 },
-  text: { flex: 1 }
-}))

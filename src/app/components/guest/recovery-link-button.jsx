@@ -19,8 +19,8 @@ export function RecoveryLinkButton ({ session }) {
       <IconButton icon='cellphone-link' label='Open my roll elsewhere' onPress={openSheet} />
       <RecoveryLinkSheet
         isOpen={isOpen}
-        title='Back to your roll'
-        message='This link opens your roll on another phone or in a browser. Keep it to yourself.'
+        title='Take your roll with you'
+        message='Open this link on another phone or in a browser to carry on with the same roll. It’s just for you.'
         codeLabel='QR code for your roll'
         shareMessage='My Unspool roll'
         link={link}

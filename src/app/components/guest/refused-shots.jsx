@@ -9,22 +9,26 @@ import { Text } from '#app/components/common/text.jsx'
 import { useServices } from '#app/hooks/use-services.js'
 import { createThemedStyles } from '#app/styles/theme.jsx'
 import { getRefusalMessage } from '#shared/messages.js'
-import { formatDateTime } from '#shared/time-format.js'
+import { formatDateTime, formatDateTimePhrase } from '#shared/time-format.js'
 import { sizes, spacing } from '#shared/tokens.js'
 
 import { ShotPicture } from './shot-picture.jsx'
 
+function describeAvailability ({ canSaveRefused, event, now }) {
+  if (canSaveRefused) return 'They stayed on this phone. Save the ones you want.'
+  if (!event) return 'They stay on this phone.'
+  return `They stay on this phone. You can save them ${formatDateTimePhrase(event.reveal_at, now)}.`
+}
+
 /** The shots that the server refused. They stay on the phone, and can be saved after the reveal. */
-export function RefusedShots ({ session, snapshot: { refusedTiles, canSaveRefused, event }, style }) {
+export function RefusedShots ({ session, snapshot: { refusedTiles, canSaveRefused, event } }) {
   const styles = useStyles()
   if (refusedTiles.length === 0) return null
 
   return (
-    <FramedSection title='Not in the album' style={style}>
+    <FramedSection title='Not in the album'>
       <Text variant='secondary' style={styles.note}>
-        {canSaveRefused
-          ? 'These stayed on your phone. Save the ones you want.'
-          : `These stay on your phone. You can save them from ${formatDateTime(event.reveal_at)}.`}
+        {describeAvailability({ canSaveRefused, event, now: session.now() })}
       </Text>
       {refusedTiles.map(shot => (
         <View key={shot.clientId} style={styles.row}>

@@ -11,7 +11,7 @@ export function ReportPhotoAction ({ session, photo }) {
     mutationFn: () => session.reportPhoto(photo.id),
     onSuccess () {
       setIsConfirming(false)
-      showSuccess('Reported. The host has been told.')
+      showSuccess('Thank you. The host will take a look.')
     }
   })
 
@@ -26,11 +26,10 @@ export function ReportPhotoAction ({ session, photo }) {
       <ConfirmSheet
         isOpen={isConfirming}
         title='Report this photo?'
-        message='We’ll ask the host to look at it. They can delete it, or remove the guest who took it.'
-        confirmLabel='Report photo'
+        message='The host is told, and can delete it for everyone. They won’t see who asked.'
+        confirmLabel='Tell the host'
         isDestructive
-        isBusy={report.isPending}
-        error={report.error}
+        mutation={report}
         onConfirm={() => report.mutate()}
         onClose={() => setIsConfirming(false)}
       />

@@ -7,12 +7,12 @@ import { formatCount } from '#shared/count-format.js'
 import { padNumber } from '#shared/time-format.js'
 import { fontSizes, spacing } from '#shared/tokens.js'
 
-const ROLL_DISTANCE = fontSizes.numeral
+const SLIDE_DISTANCE = fontSizes.numeral
 
-/** The number of shots left. A new number rolls in from above, like a camera's frame counter. */
+/** The number of shots left. A new number slides in from above, like a camera's frame counter. */
 export function ShotCounter ({ shotsLeft }) {
   const progress = useChangeAnimation(shotsLeft)
-  const distance = useReducedMotion() ? 0 : ROLL_DISTANCE
+  const distance = useReducedMotion() ? 0 : SLIDE_DISTANCE
   const incomingStyle = useAnimatedStyle(() => ({
     opacity: progress.value,
     transform: [{ translateY: (progress.value - 1) * distance }]

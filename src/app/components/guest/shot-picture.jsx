@@ -10,10 +10,6 @@ export function ShotPicture ({ shot: { tile, photo } }) {
   const headers = useDeviceHeaders()
   const source = useMemo(() => ({ uri: tile }), [tile])
 
-  if (!tile) return <PhotoImage path={photo.blurred_url} headers={headers} style={styles.picture} />
-  return <Image source={source} cachePolicy='memory' accessibilityLabel='' style={styles.picture} />
+  if (!tile) return <PhotoImage path={photo.blurred_url} headers={headers} style={StyleSheet.absoluteFill} />
+  return <Image source={source} cachePolicy='memory' accessibilityLabel='' style={StyleSheet.absoluteFill} />
 }
-
-const styles = StyleSheet.create({
-  picture: { position: 'absolute', top: 0, right: 0, bottom: 0, left: 0 }
-})

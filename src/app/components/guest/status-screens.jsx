@@ -12,17 +12,19 @@ import { Header } from '#app/components/layout/header.jsx'
 import { Page } from '#app/components/layout/page.jsx'
 import { ROUTES } from '#app/routes.js'
 import { formatCount } from '#shared/count-format.js'
+import { CLOSED_EVENT_TEXTS } from '#shared/guest/wording.js'
 import { getErrorMessage } from '#shared/messages.js'
 import { formatDate, formatTime } from '#shared/time-format.js'
 
 import { GuestBanner } from './guest-banner.jsx'
 import { RecoveryHint } from './recovery-hint.jsx'
+import { RecoveryLinkButton } from './recovery-link-button.jsx'
 import { RefusedShots } from './refused-shots.jsx'
 
-function StatusScreen ({ session, snapshot, onBack, footer, children, ...content }) {
+function StatusScreen ({ session, snapshot, header = <Header />, footer, children, ...content }) {
   return (
     <Page
-      header={<Header onBack={onBack} />}
+      header={header}
       banner={snapshot ? <GuestBanner snapshot={snapshot} /> : null}
       footer={footer}
     >
@@ -50,25 +52,26 @@ export function NotStartedScreen ({ session, snapshot }) {
   )
 }
 
-export function FullScreen ({ snapshot }) {
+export function EventFullScreen ({ snapshot }) {
   return (
     <StatusScreen
       snapshot={snapshot}
       icon='account-group-outline'
       title={getErrorMessage('event_full')}
-      message='Ask the host to make room. This screen opens as soon as they do.'
+      message={CLOSED_EVENT_TEXTS.event_full}
     >
       <RecoveryHint />
     </StatusScreen>
   )
 }
 
-export function EndedScreen ({ snapshot }) {
+export function EventEndedScreen ({ snapshot }) {
   return (
     <StatusScreen
       snapshot={snapshot}
+      icon='flag-checkered'
       title={getErrorMessage('event_ended')}
-      message='The camera is put away, and the album is for those who joined.'
+      message={CLOSED_EVENT_TEXTS.event_ended}
     >
       <RecoveryHint />
     </StatusScreen>
@@ -82,13 +85,16 @@ export function RemovedScreen ({ session, snapshot }) {
       snapshot={snapshot}
       icon='account-off-outline'
       title={getErrorMessage('guest_removed')}
-      message='Your photos have left the album, and this phone can’t join again.'
+      message={CLOSED_EVENT_TEXTS.guest_removed}
     />
   )
 }
 
 export function PrivateScreen ({ session, snapshot, onBackToCamera }) {
   const { pendingCount } = snapshot
+  const header = (
+    <Header onBack={onBackToCamera}>{onBackToCamera && <RecoveryLinkButton session={session} />}</Header>
+  )
 
   return (
     <StatusScreen
@@ -96,7 +102,7 @@ export function PrivateScreen ({ session, snapshot, onBackToCamera }) {
       snapshot={snapshot}
       title={getErrorMessage('album_private')}
       message={pendingCount > 0 && `Still sending ${formatCount(pendingCount, 'shot')}. Keep Unspool open.`}
-      onBack={onBackToCamera}
+      header={header}
       footer={onBackToCamera && <BackToCameraButton onPress={onBackToCamera} />}
     />
   )
@@ -110,7 +116,7 @@ export function NotFoundScreen ({ session, snapshot }) {
       session={session}
       snapshot={snapshot}
       icon='qrcode-remove'
-      title={snapshot?.event ? 'This event was deleted' : 'We can’t find that event'}
+      title={snapshot?.event ? 'This event was deleted' : 'We can’t find this event'}
       message={snapshot?.event
         ? 'The host deleted it, with all its photos.'
         : 'Check the code against the card, or ask the host for the link.'}
@@ -122,9 +128,9 @@ export function NotFoundScreen ({ session, snapshot }) {
 export function UnreachableScreen ({ session }) {
   return (
     <StatusScreen
-      icon='cloud-off-outline'
-      title='No connection'
-      message={getErrorMessage('network_error')}
+      icon='wifi-off'
+      title='We can’t reach Unspool'
+      message='Check your signal. Venue Wi-Fi may want you to sign in first. We’ll keep trying.'
       footer={<Button label='Try again' icon='refresh' onPress={() => session.wake()} />}
     />
   )
@@ -147,7 +153,7 @@ export function RecoveryFailedScreen ({ recovery, snapshot }) {
     <>
       {canRetry && <Button label='Try again' icon='refresh' onPress={() => recovery.retry()} />}
       <Button
-        label='Continue to the event'
+        label='Go to the event'
         variant={canRetry ? 'ghost' : 'primary'}
         onPress={() => recovery.dismiss()}
       />
@@ -158,7 +164,7 @@ export function RecoveryFailedScreen ({ recovery, snapshot }) {
     <StatusScreen
       label={snapshot.event?.name}
       icon='link-variant-off'
-      title='We couldn’t open that roll'
+      title='We couldn’t fetch your roll'
       message={describeError(recovery.error)}
       footer={footer}
     />

@@ -12,17 +12,20 @@ import { sizes, spacing } from '#shared/tokens.js'
 
 const COVER_SIZE = { width: 54, height: 72 }
 
+// The count stays on one line with its noun.
+const joinDetail = (eventName, count) => `${eventName} · ${count.replace(' ', '\u00a0')}`
+
 const KINDS = {
   album_ready: {
     title: 'Your album is ready',
     icon: 'filmstrip',
     hasCover: true,
-    getDetail: item => `${item.event_name} · ${formatCount(item.photo_count, 'photo')}`
+    getDetail: item => joinDetail(item.event_name, formatCount(item.photo_count, 'photo'))
   },
   payment: {
     title: 'Payment received',
     icon: 'receipt-text-outline',
-    getDetail: item => `${item.event_name} · ${formatCount(item.tier, 'guest')}`
+    getDetail: item => joinDetail(item.event_name, formatCount(item.tier, 'guest'))
   },
   photo_reported: {
     title: 'A guest reported a photo',

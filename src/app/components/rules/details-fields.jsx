@@ -7,10 +7,14 @@ import { formatDuration } from '#shared/time-format.js'
 import { DateTimeField } from './date-time-field.jsx'
 import { moveStart } from './event-rules.js'
 
+function getStartHint ({ rules, liveEvent, now }) {
+  if (liveEvent) return 'The event is live, so its start can’t change.'
+  return dayjs(rules.starts_at).isBefore(now) && 'That’s already past, so the event goes live straight away.'
+}
+
 export function DetailsFields ({ rules, errors, liveEvent, onChange }) {
   const { clock } = useSession()
   const durationMs = dayjs(rules.ends_at).diff(rules.starts_at)
-  const startsAtOnce = !liveEvent && dayjs(rules.starts_at).isBefore(clock.now())
 
   return (
     <>
@@ -18,7 +22,7 @@ export function DetailsFields ({ rules, errors, liveEvent, onChange }) {
         label='Event name'
         value={rules.name}
         error={errors.name}
-        placeholder='Sam turns thirty'
+        placeholder='e.g. Sam turns thirty'
         autoCapitalize='sentences'
         enterKeyHint='done'
         onChangeText={name => onChange({ name })}
@@ -27,7 +31,7 @@ export function DetailsFields ({ rules, errors, liveEvent, onChange }) {
         label='Start'
         value={rules.starts_at}
         disabled={Boolean(liveEvent)}
-        hint={startsAtOnce && 'That’s already past, so the event goes live straight away.'}
+        hint={getStartHint({ rules, liveEvent, now: clock.now() })}
         onChange={startsAt => onChange(moveStart({ rules, startsAt }))}
       />
       <DateTimeField

@@ -83,9 +83,11 @@ export function describeSchedule (rules) {
   return `${formatDateTime(rules.starts_at)} to ${formatEnd(rules.ends_at)}`
 }
 
+/** A saved event has `reveal_at`, which Reveal now can bring forward. */
 export function describeReveal (rules) {
-  const audience = rules.visibility === 'guests' ? 'for everyone' : 'only for you'
-  const time = rules.reveal_mode === 'instant' ? 'Instantly' : formatDateTime(getRevealTime(rules))
+  const audience = rules.visibility === 'guests' ? 'for guests and you' : 'only for you'
+  const revealAt = rules.reveal_at ?? getRevealTime(rules)
+  const time = rules.reveal_mode === 'instant' ? 'Instantly' : formatDateTime(revealAt)
   return `${time}, ${audience}`
 }
 

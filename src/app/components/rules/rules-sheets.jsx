@@ -9,6 +9,7 @@ import { showSuccess } from '#app/components/common/flash-messages.jsx'
 import { Sheet } from '#app/components/common/sheet.jsx'
 import { StepButtons } from '#app/components/common/step-buttons.jsx'
 import { Text } from '#app/components/common/text.jsx'
+import { hasEventEnded } from '#app/components/events/event-state.js'
 
 import { validateRules } from './event-rules.js'
 import { RuleRows } from './rule-rows.jsx'
@@ -17,7 +18,7 @@ import { hasSectionError, RULE_SECTIONS } from './rule-sections.js'
 /** The list of an event's rules, and a sheet that edits the selected section. */
 export function RulesSheets ({ event, isOpen, onClose }) {
   const [editor, setEditor] = useState({ sectionIndex: 0, isOpen: false, key: 0 })
-  const isEditable = event.state === 'draft' || event.state === 'live'
+  const isEditable = !hasEventEnded(event)
 
   function openEditor (sectionIndex) {
     onClose()
@@ -52,7 +53,7 @@ function SectionSheet ({ event, section, isOpen, onClose }) {
   const errors = validateRules({ rules, now: clock.now() })
   const hasChanges = Object.keys(changes).length > 0
   const liveEvent = event.state === 'live' ? event : undefined
-  const unblursPhotos = liveEvent && event.reveal_mode !== 'instant' && rules.reveal_mode === 'instant'
+  const unlocksAlbum = liveEvent && event.reveal_mode !== 'instant' && rules.reveal_mode === 'instant'
 
   function saveChanges () {
     setIsConfirming(false)
@@ -66,7 +67,7 @@ function SectionSheet ({ event, section, isOpen, onClose }) {
 
   function handleSave () {
     if (!hasChanges) onClose()
-    else if (unblursPhotos) setIsConfirming(true)
+    else if (unlocksAlbum) setIsConfirming(true)
     else if (!hasSectionError({ section, errors })) saveChanges()
   }
 

@@ -7,17 +7,17 @@ import { sizes, spacing } from '#shared/tokens.js'
 
 const QR_WIDTH_RATIO = 0.58
 
-export function InvitationCard ({ event, isOver }) {
+export function InvitationCard ({ event, hasEnded }) {
   const styles = useStyles()
   const { width } = useWindowDimensions()
 
   return (
     <View style={styles.card}>
-      <Text variant='label' align='center'>{isOver ? 'That’s a wrap' : 'You’re the photographer'}</Text>
+      <Text variant='label' align='center'>{hasEnded ? 'That’s a wrap' : 'You’re the photographer'}</Text>
       <Text variant='headlineSmall' align='center' style={styles.fullWidth}>{event.name}</Text>
       <QrCode value={event.join_url} size={Math.round(width * QR_WIDTH_RATIO)} label='QR code of the event’s link' />
       <Text variant='secondary' color='text' align='center'>
-        {isOver
+        {hasEnded
           ? 'Guests who joined scan this to get back to the event.'
           : `Scan to shoot. No app needed. ${event.shots_per_guest}\u00a0shots\u00a0each.`}
       </Text>

@@ -1,4 +1,4 @@
-import { useState } from 'react'
+import { useRef, useState } from 'react'
 import { StyleSheet } from 'react-native'
 import { useKeyboardState } from 'react-native-keyboard-controller'
 import { useNavigate } from 'react-router-native'
@@ -24,6 +24,8 @@ export function EmailStep ({ initialEmail, onCodeSent }) {
   const isKeyboardVisible = useKeyboardState(state => state.isVisible)
   const [email, setEmail] = useState(initialEmail)
   const [error, setError] = useState()
+  // `isPending` changes only on a later render, which a double tap can precede.
+  const isSendingRef = useRef(false)
 
   function handleChange (text) {
     setEmail(text)
@@ -31,14 +33,16 @@ export function EmailStep ({ initialEmail, onCodeSent }) {
   }
 
   function submitEmail () {
-    if (requestCode.isPending) return
+    if (isSendingRef.current) return
     if (!emailSchema.isValidSync(email)) return setError('Enter an email address, like maya@example.com.')
 
     const address = emailSchema.cast(email)
     setError(undefined)
+    isSendingRef.current = true
     requestCode.mutate(address, {
       onSuccess: () => onCodeSent(address),
-      onError: requestError => setError(describeError(requestError))
+      onError: requestError => setError(describeError(requestError)),
+      onSettled: () => { isSendingRef.current = false }
     })
   }
 

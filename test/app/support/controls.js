@@ -1,9 +1,13 @@
+// Finds and operates controls by their role and accessible name.
 import { screen } from '@testing-library/react-native'
 
-import { renderApp } from './render-app.jsx'
+export const findButton = name => screen.findByRole('button', { name })
 
+export const findHeading = name => screen.findByRole('heading', { name })
+
+/** Waits until the button is enabled. */
 export async function pressButton (user, name) {
-  await user.press(await screen.findByRole('button', { name }))
+  await user.press(await screen.findByRole('button', { name, disabled: false }))
 }
 
 export async function selectOption (user, name) {
@@ -15,10 +19,4 @@ export async function pickDateTime (user, { label, text }) {
   await pressButton(user, new RegExp(`^${label},`))
   await user.paste(await screen.findByLabelText(/^(YYYY-MM-DD|HH:mm)$/), text)
   await pressButton(user, 'Done')
-}
-
-export async function openDashboard (event) {
-  const app = await renderApp({ host: event.host, path: `/events/${event.id}` })
-  await screen.findByRole('button', { name: 'Rules' })
-  return app
 }

@@ -1,0 +1,121 @@
+import assert from 'node:assert/strict'
+import { test } from 'node:test'
+
+import { MINUTE_MS, SECOND_MS } from '#shared/time-format.js'
+import { durationsMs } from '#shared/tokens.js'
+
+import { dragFingers } from './support/album-driver.js'
+import { openDashboard, openRuleSection, pressButton, waitForText } from './support/app-driver.js'
+import { createEnvironment } from './support/environment.js'
+
+async function openWithReducedMotion (testContext) {
+  const { server, openApp } = await createEnvironment(testContext)
+  const contextOptions = { reducedMotion: 'reduce' }
+  return openDashboard({ openApp, event: await server.createEvent(), contextOptions })
+}
+
+/** Resolves to the opacity of the element that holds the sheet and its backdrop. */
+function getSheetOpacity (app) {
+  return app.locator('[role=dialog]').evaluate(dialog => {
+    let layer = dialog
+    while (!layer.querySelector('[aria-label=Dismiss]')) layer = layer.parentElement
+    return Number(window.getComputedStyle(layer).opacity)
+  })
+}
+
+function assertPartlyTransparent (opacity) {
+  assert.ok(opacity > 0 && opacity < 1, `expected an opacity between 0 and 1, got ${opacity}`)
+}
+
+// Reloads, because the page keeps references to the timer functions that it loaded with.
+async function pauseClock (app) {
+  await app.clock.install()
+  await app.reload()
+  await app.getByRole('button', { name: 'End now' }).waitFor()
+  await app.clock.pauseAt(Date.now() + MINUTE_MS)
+}
+
+test('a sheet that opens while another closes stays open', async t => {
+  const { server, openApp } = await createEnvironment(t)
+  const app = await openDashboard({ openApp, event: await server.createEvent() })
+
+  await pressButton(app, 'More')
+  await pressButton(app, 'Delete event')
+  await app.getByText('Try the test camera').waitFor({ state: 'detached' })
+
+  await pressButton(app, 'Delete for good')
+  await waitForText(app, 'No events yet')
+})
+
+test('a sheet opens again after its backdrop closed it', async t => {
+  const { server, openApp } = await createEnvironment(t)
+  const app = await openDashboard({ openApp, event: await server.createEvent() })
+  await pressButton(app, 'End now')
+  await app.getByRole('button', { name: 'Cancel' }).hover()
+
+  await app.touchscreen.tap(195, 200)
+  await app.getByRole('dialog').waitFor({ state: 'detached' })
+
+  await pressButton(app, 'End now')
+  await pressButton(app, 'End the event')
+  await waitForText(app, 'Album ready')
+})
+
+test('a sheet taller than the screen scrolls to its buttons', async t => {
+  const { server, openApp } = await createEnvironment(t)
+  const contextOptions = { viewport: { width: 320, height: 480 } }
+  const app = await openDashboard({ openApp, event: await server.createEvent(), contextOptions })
+  await openRuleSection(app, 'Looks')
+  await app.getByRole('checkbox', { name: 'B&W' }).hover()
+
+  await dragFingers(app, [{ from: [160, 450], to: [160, 80] }])
+
+  const { y, height } = await app.getByRole('button', { name: 'Save' }).boundingBox()
+  assert.ok(y + height <= 480, `Save ends at ${y + height}`)
+})
+
+test('a date is picked in a sheet above the rule sheet', async t => {
+  const { server, openApp } = await createEnvironment(t)
+  const event = await server.createEvent()
+  const app = await openDashboard({ openApp, event })
+  await openRuleSection(app, 'Name and time')
+
+  await pressButton(app, /^End date/)
+  await app.getByLabel('YYYY-MM-DD').fill('2099-06-19')
+  await pressButton(app, 'Done')
+  await pressButton(app, 'Save')
+
+  await app.getByText('Rules saved').waitFor()
+  assert.match((await server.getEvent(event)).ends_at, /^2099-06-19/)
+})
+
+test('with reduced motion a sheet opens and confirms', async t => {
+  const app = await openWithReducedMotion(t)
+
+  await pressButton(app, 'End now')
+  await pressButton(app, 'End the event')
+
+  await waitForText(app, 'Album ready')
+})
+
+test('with reduced motion a sheet fades in', async t => {
+  const app = await openWithReducedMotion(t)
+  await pauseClock(app)
+
+  await pressButton(app, 'End now')
+  await app.clock.runFor(durationsMs.geometry / 2)
+
+  assertPartlyTransparent(await getSheetOpacity(app))
+})
+
+test('with reduced motion a sheet fades out after a press on its backdrop', async t => {
+  const app = await openWithReducedMotion(t)
+  await pauseClock(app)
+  await pressButton(app, 'End now')
+  await app.clock.runFor(SECOND_MS)
+
+  await app.touchscreen.tap(195, 200)
+  await app.clock.runFor(durationsMs.geometry / 2)
+
+  assertPartlyTransparent(await getSheetOpacity(app))
+})
