@@ -10,20 +10,16 @@ import { seedDatabase, TEST_HOST_EMAIL } from '#dev/seed.js'
 import { createDevServices } from '#dev/services.js'
 import { createApp } from '#src/app.js'
 import { systemClock } from '#src/clock.js'
-import { loadConfig, loadOrExit } from '#src/config.js'
+import { loadConfig } from '#src/config.js'
 import { queryRows } from '#src/database.js'
 import { getJoinUrl } from '#src/events/join-code.js'
 import { resolveEventState } from '#src/events/state.js'
+import { exitOnConfigError, exitOnListenError, exitWithMessage, loadOrExit } from '#src/exit.js'
 import { startHttpServer, stopOnSignal, stopServer } from '#src/lifecycle.js'
 import { createLogger } from '#src/logger.js'
 import { migrateDatabase } from '#src/migrations.js'
 import { createWorkerTasks } from '#src/worker/tasks.js'
 import { createWorker } from '#src/worker/worker.js'
-
-function exitWithMessage (message) {
-  console.error(message)
-  process.exit(1)
-}
 
 async function prepareDatabase ({ databaseUrl }) {
   await ensureDatabase(databaseUrl).catch(error => exitWithMessage(
@@ -55,7 +51,7 @@ const config = loadOrExit(environment => loadConfig({ ...environment, SMTP_URL: 
 await prepareDatabase(config)
 
 const logger = createLogger({ level: config.logLevel })
-const services = await createDevServices({ config, logger, clock: systemClock })
+const services = await createDevServices({ config, logger, clock: systemClock }).catch(exitOnConfigError)
 await seedDatabase(services)
 
 const app = express().use(
@@ -64,7 +60,7 @@ const app = express().use(
   createApp(services)
 )
 const httpServer = await startHttpServer({ app, port: config.port, host: config.host })
-  .catch(error => exitWithMessage(`Cannot listen on port ${config.port} (${error.code}).`))
+  .catch(exitOnListenError)
 await printAddresses(services)
 const worker = createWorker({ tasks: createWorkerTasks(services), logger })
 worker.start()

@@ -52,7 +52,6 @@ CREATE TABLE events (
   join_code text NOT NULL UNIQUE CHECK (char_length(join_code) = 10),
   created_at timestamptz NOT NULL DEFAULT now(),
   UNIQUE (host_id, client_id),
-  UNIQUE (id, host_id),
   CONSTRAINT events_delay_mode CHECK ((reveal_mode = 'delayed') = (reveal_delay_hours > 0)),
   CONSTRAINT events_default_look CHECK (default_look = ANY (allowed_looks))
 );

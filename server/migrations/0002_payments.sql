@@ -1,9 +1,9 @@
 -- A payment outlives its event and its host, so that an open store transaction can be finished.
 CREATE TABLE payments (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
-  -- Foreign keys lock their rows in this order, which must be the lock order: host, then event.
-  host_id uuid REFERENCES hosts ON DELETE SET NULL,
+  -- The event comes first, as in inbox_items.
   event_id uuid REFERENCES events ON DELETE SET NULL,
+  host_id uuid REFERENCES hosts ON DELETE SET NULL,
   from_tier integer NOT NULL,
   tier integer NOT NULL CHECK (tier IN (25, 75, 150, 300) AND tier > from_tier),
   product_id text NOT NULL,
@@ -17,7 +17,7 @@ CREATE TABLE payments (
 CREATE INDEX ON payments (event_id);
 CREATE INDEX ON payments (host_id);
 
--- The store's newest word on a transaction. It can arrive before the transaction's receipt.
+-- The store's latest refund status of a transaction. It can arrive before the transaction's receipt.
 CREATE TABLE store_refunds (
   provider_ref text PRIMARY KEY,
   is_refunded boolean NOT NULL,

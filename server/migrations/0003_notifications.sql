@@ -2,16 +2,16 @@ ALTER TABLE hosts ADD COLUMN push_token text;
 
 CREATE TABLE inbox_items (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
-  host_id uuid NOT NULL,
-  event_id uuid NOT NULL,
+  -- An insert locks the referenced rows in this order. A deletion removes the event before its
+  -- photos and its host, so any other order can deadlock with it.
+  event_id uuid NOT NULL REFERENCES events ON DELETE CASCADE,
+  host_id uuid NOT NULL REFERENCES hosts ON DELETE CASCADE,
   kind text NOT NULL CHECK (kind IN ('album_ready', 'payment', 'photo_reported')),
   read boolean NOT NULL DEFAULT false,
   tier integer CHECK ((tier IS NOT NULL) = (kind = 'payment')),
   photo_id uuid UNIQUE REFERENCES photos ON DELETE CASCADE
     CHECK ((photo_id IS NOT NULL) = (kind = 'photo_reported')),
-  created_at timestamptz NOT NULL,
-  -- A reference to hosts would lock the host after the event, and deadlock with an account deletion.
-  FOREIGN KEY (event_id, host_id) REFERENCES events (id, host_id) ON DELETE CASCADE
+  created_at timestamptz NOT NULL
 );
 CREATE UNIQUE INDEX ON inbox_items (event_id) WHERE kind = 'album_ready';
 CREATE INDEX ON inbox_items (host_id, created_at DESC);

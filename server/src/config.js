@@ -5,6 +5,8 @@ import { fileURLToPath } from 'node:url'
 import { cleanEnv, email, EnvError, host, makeValidator, port, str } from 'envalid'
 
 const MIN_SECRET_KEY_LENGTH = 32
+// A push is sent on a second connection, while the first holds its delivery's lock.
+const MIN_POOL_SIZE = 2
 const LOG_LEVELS = ['trace', 'debug', 'info', 'warn', 'error', 'fatal', 'silent']
 const DEFAULT_GUEST_PAGE_DIRECTORY = fileURLToPath(new URL('../../dist/web', import.meta.url))
 
@@ -40,7 +42,11 @@ const proxyCount = createValidator(
   value => /^\d+$/.test(value),
   Number
 )
-const positiveInteger = createValidator('a positive integer', value => /^[1-9]\d*$/.test(value), Number)
+const poolSize = createValidator(
+  `an integer of at least ${MIN_POOL_SIZE}`,
+  value => /^\d+$/.test(value) && value >= MIN_POOL_SIZE,
+  Number
+)
 const appId = createValidator('an identifier such as app.unspool', value => /^[\w-]+(\.[\w-]+)+$/.test(value))
 const teamId = createValidator('10 capital letters and digits', value => /^[A-Z\d]{10}$/.test(value))
 
@@ -110,7 +116,7 @@ function buildStoreConfig (settings) {
 export function loadConfig (environment) {
   const settings = readSettings(environment, {
     DATABASE_URL: databaseUrl(),
-    DATABASE_POOL_SIZE: positiveInteger({ default: 10 }),
+    DATABASE_POOL_SIZE: poolSize({ default: 10 }),
     PUBLIC_URL: origin(),
     SMTP_URL: smtpUrl(),
     MAIL_FROM: mailbox(),
@@ -148,16 +154,5 @@ export function loadConfig (environment) {
     operatorName: settings.OPERATOR_NAME,
     supportEmail: settings.SUPPORT_EMAIL ?? settings.MAIL_FROM.match(/[^\s<]+@[^\s>]+/g).at(-1),
     ...buildStoreConfig(settings)
-  }
-}
-
-/** For entry points: prints a ConfigError without a stack trace and exits. */
-export function loadOrExit (load) {
-  try {
-    return load(process.env)
-  } catch (error) {
-    if (!(error instanceof ConfigError)) throw error
-    console.error(error.message)
-    process.exit(1)
   }
 }

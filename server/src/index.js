@@ -2,7 +2,8 @@
 
 import { createApp } from '#src/app.js'
 import { systemClock } from '#src/clock.js'
-import { loadConfig, loadOrExit } from '#src/config.js'
+import { loadConfig } from '#src/config.js'
+import { exitOnConfigError, exitOnListenError, loadOrExit } from '#src/exit.js'
 import { startHttpServer, stopOnSignal, stopServer } from '#src/lifecycle.js'
 import { createLogger } from '#src/logger.js'
 import { createPushGateway } from '#src/notifications/push-gateway.js'
@@ -13,7 +14,7 @@ import { createWorker } from '#src/worker/worker.js'
 
 const config = loadOrExit(loadConfig)
 const logger = createLogger({ level: config.logLevel })
-const coreServices = await createCoreServices({ config, logger, clock: systemClock })
+const coreServices = await createCoreServices({ config, logger, clock: systemClock }).catch(exitOnConfigError)
 const services = {
   ...coreServices,
   pushGateway: createPushGateway(coreServices),
@@ -21,6 +22,7 @@ const services = {
 }
 
 const httpServer = await startHttpServer({ app: createApp(services), port: config.port, host: config.host })
+  .catch(exitOnListenError)
 const worker = createWorker({ tasks: createWorkerTasks(services), logger })
 worker.start()
 logger.info({ host: config.host, port: config.port }, 'server started')

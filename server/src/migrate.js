@@ -1,6 +1,7 @@
 // Entry point of `npm run migrate`.
 
-import { loadDatabaseUrl, loadOrExit } from '#src/config.js'
+import { loadDatabaseUrl } from '#src/config.js'
+import { loadOrExit } from '#src/exit.js'
 import { migrateDatabase } from '#src/migrations.js'
 
 const names = await migrateDatabase({ databaseUrl: loadOrExit(loadDatabaseUrl) })

@@ -3,7 +3,7 @@
 import assert from 'node:assert/strict'
 import { describe, test } from 'node:test'
 
-import { addMilliseconds } from '#src/clock.js'
+import { addMilliseconds, HOUR_MS } from '#src/clock.js'
 import { assertError, describeOutcome } from '#test/support/assertions.js'
 import { createDevice } from '#test/support/fixtures.js'
 import { shareTestServer } from '#test/support/test-server.js'
@@ -120,7 +120,7 @@ describe('unlock, with the worker stopped', () => {
   test('acceptance check 4: makes the photos sharp for the host at ends_at + 2 h', async () => {
     const album = await createAlbum({ reveal_mode: 'delayed', reveal_delay_hours: 2 })
 
-    server.clock.freeze(addMilliseconds(new Date(album.event.ends_at), 2 * 60 * 60 * 1000))
+    server.clock.freeze(addMilliseconds(new Date(album.event.ends_at), 2 * HOUR_MS))
 
     assert.deepEqual(await readOutcomes(album.event.host, album), SHARP)
   })
@@ -128,7 +128,7 @@ describe('unlock, with the worker stopped', () => {
 
 describe('caching', () => {
   // Without its own Cache-Control, fetch adds `no-cache` to a conditional request.
-  const revalidate = (caller, photo, etag) =>
+  const revalidateImage = (caller, photo, etag) =>
     getImage(caller, photo, 'original', { headers: { 'If-None-Match': etag, 'Cache-Control': 'max-age=0' } })
 
   test('answers a revalidation with 304 while the photo is visible', async () => {
@@ -136,7 +136,7 @@ describe('caching', () => {
     const { headers } = await getImage(taker, photo, 'original')
 
     assert.equal(headers.get('Cache-Control'), 'private, no-cache')
-    assert.equal((await revalidate(taker, photo, headers.get('ETag'))).status, 304)
+    assert.equal((await revalidateImage(taker, photo, headers.get('ETag'))).status, 304)
   })
 
   test('refuses a revalidation after a change back from instant mode', async () => {
@@ -144,7 +144,7 @@ describe('caching', () => {
     const { headers } = await getImage(taker, photo, 'original')
     await server.updateEvent(event, { reveal_mode: 'at_end' })
 
-    assertError(await revalidate(taker, photo, headers.get('ETag')), 403, 'album_locked')
+    assertError(await revalidateImage(taker, photo, headers.get('ETag')), 403, 'album_locked')
   })
 
   test('forbids storing a refusal', async () => {

@@ -79,6 +79,17 @@ test('a mail outage delays only the mail', async t => {
   assert.deepEqual(await countNotices(event), ONE_OF_EACH)
 })
 
+test('a mail that the SMTP server refuses permanently is not retried', async t => {
+  const refusal = Object.assign(new Error('no such user'), { command: 'RCPT TO', responseCode: 550 })
+  t.mock.method(server.services.mailer, 'send', () => Promise.reject(refusal), { times: 1 })
+  const event = await revealWithPhotos()
+
+  server.clock.advance(MINUTE_MS)
+  await server.worker.runOnce()
+
+  assert.deepEqual(listMail(event), [])
+})
+
 test('the push names the event and its photo count', async () => {
   const event = await revealWithPhotos()
   assert.deepEqual(listPushes(event), [{

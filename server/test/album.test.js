@@ -47,6 +47,15 @@ describe('listing', () => {
     assert.deepEqual(getIds(await listAllPhotos(event, 2)), getIds(photos).sort())
   })
 
+  test('pages through photos taken before 1970', async () => {
+    const takenAt = new Date('1969-07-20T20:17:00Z')
+    const event = await server.createEvent({ starts_at: takenAt })
+    const shot = { taken_at: takenAt, queued_seconds: (server.clock.now() - takenAt) / 1000 }
+    await server.addPhotos(await server.joinGuest(event), 2, shot)
+
+    assert.equal((await listAllPhotos(event, 1)).length, 2)
+  })
+
   test('returns each of 960 photos once', async () => {
     const event = await server.createEvent({ tier: 75, shots_per_guest: 32 })
     await server.insertPhotos(event, { guestCount: 30, shotsPerGuest: 32 })
@@ -170,11 +179,17 @@ describe('deleting a photo', () => {
     assert.deepEqual(keys.map(key => key.includes(benPhoto.id)), [true, true, true])
   })
 
-  test('is refused for its taker and for another host', async () => {
+  test('returns 401 to its taker', async () => {
     const { ana, anaPhoto } = await createEventWithTwoTakers()
-    const path = `/photos/${anaPhoto.id}`
 
-    assertError(await server.request(ana, 'DELETE', path), 401, 'unauthorized')
-    assertError(await server.request(await server.createHost(), 'DELETE', path), 404, 'not_found')
+    assertError(await server.request(ana, 'DELETE', `/photos/${anaPhoto.id}`), 401, 'unauthorized')
+  })
+
+  test('returns 404 to another host', async () => {
+    const { anaPhoto } = await createEventWithTwoTakers()
+
+    const response = await server.request(await server.createHost(), 'DELETE', `/photos/${anaPhoto.id}`)
+
+    assertError(response, 404, 'not_found')
   })
 })

@@ -5,6 +5,7 @@ import { test } from 'node:test'
 import { MINUTE_MS } from '#src/clock.js'
 import { assertError, countOutcomes } from '#test/support/assertions.js'
 import { shareTestServer, startServerForTest } from '#test/support/test-server.js'
+import { convertToFullWidth } from '#test/support/text.js'
 
 const server = shareTestServer({ runsWorker: false })
 
@@ -42,7 +43,7 @@ test('exchanges the code for a session of a new host', async () => {
   assert.equal(body.host.email, email)
 })
 
-test('signs in to the same account with the first of two codes and an untidy address', async () => {
+test('signs in to the same account with the first of two codes and a padded, mixed-case address', async () => {
   const host = await server.createHost({ email: 'ana@example.com' })
   const firstCode = await receiveCode('ana@example.com')
   await receiveCode('ana@example.com')
@@ -52,14 +53,29 @@ test('signs in to the same account with the first of two codes and an untidy add
   assert.equal(response.body.host.id, host.id)
 })
 
-test('accepts a code that was pasted with spaces', async () => {
-  const email = createEmail()
-  const code = await receiveCode(email)
+test('signs in to the same account with an address in full-width characters', async () => {
+  const host = await server.createHost()
 
-  const response = await verifyCode(email, ` ${code.slice(0, 3)} ${code.slice(3)}\n`)
+  const response = await verifyCode(convertToFullWidth(host.email), await receiveCode(host.email))
 
-  assert.equal(response.status, 200)
+  assert.equal(response.body.host.id, host.id)
 })
+
+const CODE_FORMATS = {
+  spaces: code => ` ${code.slice(0, 3)} ${code.slice(3)}\n`,
+  'a hyphen': code => `${code.slice(0, 3)}-${code.slice(3)}`,
+  'direction marks': code => `\u200e${code}\u200e`,
+  'full-width digits': convertToFullWidth
+}
+for (const [description, formatCode] of Object.entries(CODE_FORMATS)) {
+  test(`accepts a code with ${description}`, async () => {
+    const email = createEmail()
+
+    const response = await verifyCode(email, formatCode(await receiveCode(email)))
+
+    assert.equal(response.status, 200)
+  })
+}
 
 test("returns 401 invalid_code for another address's code", async () => {
   const email = createEmail()
@@ -132,7 +148,11 @@ test('stores neither codes nor session tokens in the clear', async () => {
   assert.ok(rows.every(({ hash }) => /^[0-9a-f]{64}$/.test(hash) && hash !== code && hash !== token))
 })
 
-for (const email of ['', 'ana', 'ana@example', 'a@example.com, b@example.com', 'a@example.com\r\nBcc: b@example.com']) {
+const INVALID_EMAILS = [
+  '', 'ana', 'ana@example', '.ana@example.com', 'a@example.com, b@example.com',
+  'a@example.com\r\nBcc: b@example.com'
+]
+for (const email of INVALID_EMAILS) {
   test(`returns 400 for the address ${JSON.stringify(email)}`, async () => {
     assertError(await requestCode(email), 400, 'validation_failed')
   })
@@ -150,13 +170,14 @@ test('returns 429 with Retry-After for the eleventh code of an address', async (
 })
 
 test('returns 503 during an SMTP outage, and does not count those requests afterwards', async t => {
-  const isolated = await startServerForTest(t, { runsWorker: false })
-  const request = () => isolated.request(null, 'POST', '/auth/code', { body: { email: 'ana@example.com' } })
-  isolated.mailbox.setAvailable(false)
-  const failures = await Promise.all(Array.from({ length: 10 }, request))
-  isolated.mailbox.setAvailable(true)
+  const isolatedServer = await startServerForTest(t, { runsWorker: false })
+  const sendRequest = () =>
+    isolatedServer.request(null, 'POST', '/auth/code', { body: { email: 'ana@example.com' } })
+  isolatedServer.mailbox.setAvailable(false)
+  const failures = await Promise.all(Array.from({ length: 10 }, sendRequest))
+  isolatedServer.mailbox.setAvailable(true)
 
-  const response = await request()
+  const response = await sendRequest()
 
   assert.deepEqual(countOutcomes(failures), { '503 mail_unavailable': 10 })
   assert.equal(response.status, 204)

@@ -21,7 +21,7 @@ describe('two server processes', () => {
   const sendAtOnce = (count, send) =>
     Promise.all(Array.from({ length: count }, (_, index) => send(processes[index % 2])))
 
-  const join = (client, event, device) =>
+  const requestJoin = (client, event, device) =>
     client.request(device, 'POST', `/invitations/${event.join_code}/guests`, { body: { display_name: 'Sam' } })
 
   async function readRoll (event, guest) {
@@ -63,7 +63,7 @@ describe('two server processes', () => {
   test('admit exactly 5 of 30 simultaneous joins of a free event', async () => {
     const event = await server.createEvent()
 
-    const responses = await sendAtOnce(30, client => join(client, event, createDevice()))
+    const responses = await sendAtOnce(30, client => requestJoin(client, event, createDevice()))
 
     assert.deepEqual(countOutcomes(responses), { 201: 5, '409 event_full': 25 })
     assert.equal((await server.getEvent(event)).guest_count, 5)
@@ -73,7 +73,7 @@ describe('two server processes', () => {
     const event = await server.createEvent()
     const device = createDevice()
 
-    const responses = await sendAtOnce(20, client => join(client, event, device))
+    const responses = await sendAtOnce(20, client => requestJoin(client, event, device))
 
     assert.deepEqual(countOutcomes(responses), { 201: 1, 200: 19 })
   })
@@ -99,7 +99,7 @@ describe('two server processes', () => {
     const event = await server.createEvent()
     const stream = await processes[0].openStream(event.host, '/me/stream')
 
-    await join(processes[1], event, createDevice())
+    await requestJoin(processes[1], event, createDevice())
 
     assert.ok(await stream.waitForMessage(({ data }) => data.resources?.includes('guests')))
   })

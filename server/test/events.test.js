@@ -36,11 +36,13 @@ describe('creating', () => {
     assert.equal(event.join_url, `${server.url}/j/${event.join_code}`)
   })
 
-  test('reads any offset and answers in UTC', async () => {
-    const { body } = await postEvent({ ends_at: '2099-06-01T23:30:00+05:30' })
+  for (const time of ['2099-06-01T23:30:00+05:30', '2099-06-01T20:00:00+0200', '2099-06-01T15:00:00-03']) {
+    test(`returns ${time} in UTC`, async () => {
+      const { body } = await postEvent({ ends_at: time })
 
-    assert.equal(body.ends_at, '2099-06-01T18:00:00.000Z')
-  })
+      assert.equal(body.ends_at, '2099-06-01T18:00:00.000Z')
+    })
+  }
 
   for (const [mode, delayHours] of [['instant', 0], ['at_end', 0], ['delayed', 48]]) {
     test(`sets reveal_at ${delayHours} hours after ends_at in ${mode} mode`, async () => {
@@ -58,6 +60,7 @@ describe('creating', () => {
 
   const invalidRules = {
     'a blank name': { name: '  ' },
+    'a name that draws nothing': { name: '\u{1d159}' },
     'a name of 61 characters': { name: 'x'.repeat(61) },
     'a NUL in the name': { name: 'a\u0000b' },
     'ends_at equal to starts_at': { starts_at: '2099-01-01T00:00:00Z', ends_at: '2099-01-01T00:00:00Z' },
@@ -65,6 +68,7 @@ describe('creating', () => {
     'a time without an offset': { ends_at: '2099-01-01T00:00:00' },
     'February 30': { ends_at: '2099-02-30T00:00:00Z' },
     'a leap second': { ends_at: '2099-12-31T23:59:60Z' },
+    'the year 9999': { ends_at: '9999-12-31T00:00:00Z' },
     'an unknown time zone': { time_zone: 'Mars/Olympus' },
     '20 shots': { shots_per_guest: 20 },
     'no delay in delayed mode': { reveal_mode: 'delayed', reveal_delay_hours: 0 },
@@ -92,15 +96,15 @@ describe('creating', () => {
 })
 
 describe('creating with a client_id', () => {
-  const post = (host, body) => server.request(host, 'POST', '/events', { body })
+  const postBody = (host, body) => server.request(host, 'POST', '/events', { body })
   const buildBody = () => buildEventRules({ now: server.clock.now(), client_id: randomUUID() })
 
   test('returns 200 with the stored event for a repeat after its ends_at', async () => {
     const [host, body] = [await server.createHost(), buildBody()]
-    const { body: event } = await post(host, body)
+    const { body: event } = await postBody(host, body)
     server.clock.set(event.ends_at)
 
-    const response = await post(host, { ...body, name: 'Renamed' })
+    const response = await postBody(host, { ...body, name: 'Renamed' })
 
     assert.deepEqual([response.status, response.body.id, response.body.name], [200, event.id, event.name])
   })
@@ -108,16 +112,16 @@ describe('creating with a client_id', () => {
   test('creates one event for ten simultaneous repeats', async () => {
     const [host, body] = [await server.createHost(), buildBody()]
 
-    const responses = await Promise.all(Array.from({ length: 10 }, () => post(host, body)))
+    const responses = await Promise.all(Array.from({ length: 10 }, () => postBody(host, body)))
 
     assert.deepEqual(countOutcomes(responses), { 201: 1, 200: 9 })
   })
 
   test('creates a separate event for another host', async () => {
     const body = buildBody()
-    await post(await server.createHost(), body)
+    await postBody(await server.createHost(), body)
 
-    assert.equal((await post(await server.createHost(), body)).status, 201)
+    assert.equal((await postBody(await server.createHost(), body)).status, 201)
   })
 })
 
@@ -280,11 +284,13 @@ describe('actions', () => {
     revealed: ['start', 'end', 'reveal']
   }
   for (const [state, actions] of Object.entries(forbiddenActions)) {
-    test(`returns 409 for ${actions.join(' and ')} when ${state}`, async () => {
-      const event = await server.createEvent({ state: 'draft', reveal_mode: 'delayed' })
-      server.clock.freeze({ live: event.starts_at, ended: event.ends_at, revealed: event.reveal_at }[state])
+    for (const action of actions) {
+      test(`returns 409 for ${action} when ${state}`, async () => {
+        const event = await server.createEvent({ state: 'draft', reveal_mode: 'delayed' })
+        server.clock.freeze({ live: event.starts_at, ended: event.ends_at, revealed: event.reveal_at }[state])
 
-      for (const action of actions) assertError(await postAction(event, action), 409, 'invalid_state')
-    })
+        assertError(await postAction(event, action), 409, 'invalid_state')
+      })
+    }
   }
 })

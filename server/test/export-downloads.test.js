@@ -1,13 +1,13 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
 
-import { HOUR_MS } from '#src/clock.js'
+import { DAY_MS } from '#src/clock.js'
 import {
   buildExport, createRevealedAlbum, downloadExport, readArchive, requestExport
 } from '#test/support/archives.js'
 import { shareTestServer } from '#test/support/test-server.js'
 
-const WEEK_MS = 7 * 24 * HOUR_MS
+const WEEK_MS = 7 * DAY_MS
 const BROWSER_HEADERS = { Accept: 'text/html,application/xhtml+xml,*/*;q=0.8' }
 const server = shareTestServer({ runsWorker: false })
 
@@ -75,6 +75,15 @@ test('returns 416 for a range past the end', async () => {
   const exportJob = await buildExport(server, event)
   const response = await downloadExport(server, exportJob, { Range: `bytes=${exportJob.bytes}-` })
   assert.equal(response.status, 416)
+})
+
+test('answers HEAD with the size of the archive', async () => {
+  const { event } = await createRevealedAlbum(server)
+  const exportJob = await buildExport(server, event)
+
+  const { status, headers } = await server.request(null, 'HEAD', exportJob.url)
+
+  assert.deepEqual([status, Number(headers.get('Content-Length'))], [200, exportJob.bytes])
 })
 
 test('keeps the archive out of shared caches', async () => {

@@ -1,14 +1,14 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
 
-import { addMilliseconds, HOUR_MS, MINUTE_MS } from '#src/clock.js'
+import { addMilliseconds, DAY_MS, MINUTE_MS } from '#src/clock.js'
 import {
   buildExport, createRevealedAlbum, downloadEntries, downloadExport, getExport, listArchiveFiles,
   requestExport
 } from '#test/support/archives.js'
 import { shareTestServer } from '#test/support/test-server.js'
 
-const WEEK_MS = 7 * 24 * HOUR_MS
+const WEEK_MS = 7 * DAY_MS
 const server = shareTestServer({ runsWorker: false })
 
 async function readOriginal (event, photo) {

@@ -4,12 +4,13 @@ import { describe, test } from 'node:test'
 import { assertError, countOutcomes } from '#test/support/assertions.js'
 import { createDevice } from '#test/support/fixtures.js'
 import { shareTestServer, startServerForTest } from '#test/support/test-server.js'
+import { convertToFullWidth } from '#test/support/text.js'
 
 const server = shareTestServer({ runsWorker: false })
 
 const getInvitation = (event, caller, options) =>
   server.request(caller, 'GET', `/invitations/${event.join_code}`, options)
-const join = (event, device, name = 'Sam') =>
+const requestJoin = (event, device, name = 'Sam') =>
   server.request(device, 'POST', `/invitations/${event.join_code}/guests`, { body: { display_name: name } })
 const listGuests = async event => (await server.request(event.host, 'GET', `/events/${event.id}/guests`)).body.guests
 const joinGuests = (event, count) => Promise.all(Array.from({ length: count }, () => server.joinGuest(event)))
@@ -34,10 +35,10 @@ describe('the invitation', () => {
   })
 
   test('marks the cookie Secure when PUBLIC_URL is https', async t => {
-    const isolated = await startServerForTest(t, { settings: { PUBLIC_URL: 'https://unspool.test' } })
-    const event = await isolated.createEvent()
+    const isolatedServer = await startServerForTest(t, { settings: { PUBLIC_URL: 'https://unspool.test' } })
+    const event = await isolatedServer.createEvent()
 
-    const { headers } = await isolated.request(null, 'GET', `/invitations/${event.join_code}`)
+    const { headers } = await isolatedServer.request(null, 'GET', `/invitations/${event.join_code}`)
 
     assert.match(headers.get('Set-Cookie'), /; Secure/)
   })
@@ -66,6 +67,21 @@ describe('the invitation', () => {
     const { body } = await getInvitation({ join_code: `${code.slice(0, 5)}-${code.slice(5)}%20` }, null)
 
     assert.equal(body.event.id, event.id)
+  })
+
+  test('reads a join code typed in full-width characters', async () => {
+    const event = await server.createEvent()
+
+    const { body } = await getInvitation({ join_code: convertToFullWidth(event.join_code) }, null)
+
+    assert.equal(body.event.id, event.id)
+  })
+
+  test('reports a free event with five guests as full', async () => {
+    const event = await server.createEvent()
+    await joinGuests(event, 5)
+
+    assert.equal((await getInvitation(event, null)).body.is_full, true)
   })
 
   test('returns 404 for an unknown join code', async () => {
@@ -101,14 +117,14 @@ describe('joining', () => {
     test(`stores the name ${name} intact`, async () => {
       const event = await server.createEvent()
 
-      await join(event, createDevice(), name)
+      await requestJoin(event, createDevice(), name)
 
       assert.equal((await listGuests(event))[0].display_name, name)
     })
   }
 
   test('trims a name and composes it to NFC before counting', async () => {
-    const { body } = await join(await server.createEvent(), createDevice(), ` ${'e\u0301'.repeat(30)} `)
+    const { body } = await requestJoin(await server.createEvent(), createDevice(), ` ${'e\u0301'.repeat(30)} `)
 
     assert.equal(body.guest.display_name, '\u00e9'.repeat(30))
   })
@@ -124,19 +140,28 @@ describe('joining', () => {
   }
   for (const [description, name] of Object.entries(invalidNames)) {
     test(`returns 400 for a name that is ${description}`, async () => {
-      assertError(await join(await server.createEvent(), createDevice(), name), 400, 'validation_failed')
+      assertError(await requestJoin(await server.createEvent(), createDevice(), name), 400, 'validation_failed')
     })
   }
 
   test('returns 401 for a malformed device token', async () => {
-    assertError(await join(await server.createEvent(), { deviceToken: 'short' }), 401, 'unauthorized')
+    assertError(await requestJoin(await server.createEvent(), { deviceToken: 'short' }), 401, 'unauthorized')
+  })
+
+  test('reads a device token with base64 padding as the same token', async () => {
+    const event = await server.createEvent()
+    const guest = await server.joinGuest(event)
+
+    const { body } = await requestJoin(event, { deviceToken: `${guest.deviceToken}=` })
+
+    assert.equal(body.guest.id, guest.id)
   })
 
   test('returns the same guest for a repeated join', async () => {
     const event = await server.createEvent()
     const guest = await server.joinGuest(event, { displayName: 'Priya' })
 
-    const { status, body } = await join(event, guest, 'Another name')
+    const { status, body } = await requestJoin(event, guest, 'Another name')
 
     assert.deepEqual([status, body.guest.id, body.guest.display_name], [200, guest.id, 'Priya'])
   })
@@ -144,7 +169,7 @@ describe('joining', () => {
   test('makes two guests of two devices with the same name', async () => {
     const event = await server.createEvent()
 
-    const responses = [await join(event, createDevice(), 'Sam'), await join(event, createDevice(), 'Sam')]
+    const responses = [await requestJoin(event, createDevice(), 'Sam'), await requestJoin(event, createDevice(), 'Sam')]
 
     assert.deepEqual(countOutcomes(responses), { 201: 2 })
   })
@@ -153,8 +178,7 @@ describe('joining', () => {
     const event = await server.createEvent()
     await joinGuests(event, 5)
 
-    assertError(await join(event, createDevice()), 409, 'event_full')
-    assert.equal((await getInvitation(event, null)).body.is_full, true)
+    assertError(await requestJoin(event, createDevice()), 409, 'event_full')
   })
 
   test('admits the sixth guest once the tier is higher', async () => {
@@ -162,7 +186,7 @@ describe('joining', () => {
     await joinGuests(event, 5)
     await server.setTier(event, 25)
 
-    assert.equal((await join(event, createDevice())).status, 201)
+    assert.equal((await requestJoin(event, createDevice())).status, 201)
   })
 
   test('lets a joined guest back into a full event that is over', async () => {
@@ -170,27 +194,27 @@ describe('joining', () => {
     const [guest] = await joinGuests(event, 5)
     await server.endEvent(event)
 
-    assert.equal((await join(event, guest)).status, 200)
+    assert.equal((await requestJoin(event, guest)).status, 200)
   })
 
   test('returns 409 event_not_started for a draft', async () => {
     const event = await server.createEvent({ state: 'draft' })
 
-    assertError(await join(event, createDevice()), 409, 'event_not_started')
+    assertError(await requestJoin(event, createDevice()), 409, 'event_not_started')
   })
 
   test('returns 409 event_ended at ends_at', async () => {
     const event = await server.createEvent()
     server.clock.freeze(event.ends_at)
 
-    assertError(await join(event, createDevice()), 409, 'event_ended')
+    assertError(await requestJoin(event, createDevice()), 409, 'event_ended')
   })
 
   test('keeps separate rolls for one device at two events', async () => {
     const guest = await server.joinGuest(await server.createEvent())
     await server.addPhoto(guest)
 
-    const { body } = await join(await server.createEvent(), guest)
+    const { body } = await requestJoin(await server.createEvent(), guest)
 
     assert.equal(body.guest.shots_used, 0)
   })
@@ -205,7 +229,7 @@ describe('removing', () => {
     await server.removeGuest(event, guest)
 
     assert.deepEqual((await server.listPhotos(event.host, event)).body.photos, [])
-    assertError(await join(event, guest), 403, 'guest_removed')
+    assertError(await requestJoin(event, guest), 403, 'guest_removed')
     assertError(await getInvitation(event, guest), 403, 'guest_removed')
   })
 
@@ -227,7 +251,7 @@ describe('removing', () => {
 
     await server.removeGuest(event, guest)
 
-    assert.equal((await join(event, createDevice())).status, 201)
+    assert.equal((await requestJoin(event, createDevice())).status, 201)
   })
 
   test("returns 404 for another event's guest", async () => {
@@ -246,7 +270,7 @@ test('refuses none of 150 guests who join, upload and scroll from one IP address
   const responses = await Promise.all(Array.from({ length: 150 }, async () => {
     const guest = { ...createDevice(), eventId: event.id }
     const invitation = await getInvitation(event, guest)
-    const joined = await join(event, guest)
+    const joined = await requestJoin(event, guest)
     const upload = await server.uploadPhoto(guest)
     const page = await server.listPhotos(guest, event, { limit: 3 })
     const images = await Promise.all(page.body.photos.map(photo => server.request(guest, 'GET', photo.thumbnail_url)))

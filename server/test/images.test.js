@@ -123,3 +123,23 @@ for (const [width, height] of [[1, 1], [4000, 2]]) {
     assert.deepEqual([photo.width, photo.height], [width, height])
   })
 }
+
+test('accepts the zeroed scan parameters that Samsung cameras write', async () => {
+  const image = await sharp(await readSamplePhoto('cat')).jpeg().toBuffer()
+  const scanOffset = image.indexOf('ffda', 'hex')
+  const headerEnd = scanOffset + 2 + image.readUInt16BE(scanOffset + 2)
+
+  const { original } = await uploadAndDownload(Buffer.from(image).fill(0, headerEnd - 3, headerEnd))
+
+  assert.ok((await decodePixels(original)).equals(await decodePixels(image)))
+})
+
+test('accepts padding between two segments', async () => {
+  const image = await readSamplePhoto('cat')
+  const tableOffset = image.indexOf('ffdb', 'hex')
+  const parts = [image.subarray(0, tableOffset), Buffer.alloc(3), image.subarray(tableOffset)]
+
+  const { original } = await uploadAndDownload(Buffer.concat(parts))
+
+  assert.ok((await decodePixels(original)).equals(await decodePixels(image)))
+})

@@ -69,7 +69,21 @@ test('an unknown code gets the guest page with 404', async () => {
   assert.deepEqual([status, body], [404, '<head><title>Unspool</title></head><main id="app">'])
 })
 
-for (const code of [' 7kq2-mxd 94r ', 'https://unspool.example/j/7KQ2MXD94R/']) {
+test('the join link is a 503 that names the setting when the guest page is not built', async t => {
+  const settings = { GUEST_PAGE_DIRECTORY: path.join(pageDirectory, 'missing') }
+  const isolatedServer = await startServerForTest(t, { settings })
+
+  const { status, body } = await isolatedServer.request(null, 'GET', '/j/2222222222')
+
+  assert.equal(status, 503)
+  assert.match(body.error.message, /^GUEST_PAGE_DIRECTORY/)
+})
+
+const TYPED_CODES = [
+  ' 7kq2-mxd 94r ', 'https://unspool.example/j/7KQ2MXD94R/', 'https://unspool.example/j/7KQ2MXD94R?ref=chat'
+]
+
+for (const code of TYPED_CODES) {
   test(`the landing page's form redirects "${code}" to the guest page`, async () => {
     const { headers } = await getPage('/j', { query: { code } })
     assert.equal(headers.get('Location'), '/j/7KQ2MXD94R')

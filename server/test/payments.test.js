@@ -7,7 +7,7 @@ import { shareTestServer } from '#test/support/test-server.js'
 
 const server = shareTestServer()
 
-function pay (event, payment) {
+function submitDevReceipt (event, payment) {
   return submitReceipt(server, { host: event.host, payment, receipt: `dev-receipt:${payment.id}` })
 }
 
@@ -66,7 +66,7 @@ for (const tier of [25, 75]) {
 
 test('acceptance check 10: a successful payment sets the tier to 25', async () => {
   const event = await server.createEvent({ state: 'draft' })
-  const { body } = await pay(event, await createPayment(server, event, 25))
+  const { body } = await submitDevReceipt(event, await createPayment(server, event, 25))
   assert.deepEqual([body.payment.status, body.event.tier], ['paid', 25])
 })
 
@@ -80,13 +80,13 @@ test('applies a valid receipt to a payment that was marked failed', async () => 
   const event = await server.createEvent()
   const payment = await createPayment(server, event, 25)
   await recordFailure(event, payment)
-  assert.equal((await pay(event, payment)).body.event.tier, 25)
+  assert.equal((await submitDevReceipt(event, payment)).body.event.tier, 25)
 })
 
 test('keeps a paid payment paid when a failure arrives late', async () => {
   const event = await server.createEvent()
   const payment = await createPayment(server, event, 25)
-  await pay(event, payment)
+  await submitDevReceipt(event, payment)
   assert.equal((await recordFailure(event, payment)).body.status, 'paid')
 })
 
@@ -94,7 +94,7 @@ test('applies one receipt once when it is submitted ten times at once', async ()
   const event = await server.createEvent()
   const payment = await createPayment(server, event, 25)
 
-  const responses = await Promise.all(Array.from({ length: 10 }, () => pay(event, payment)))
+  const responses = await Promise.all(Array.from({ length: 10 }, () => submitDevReceipt(event, payment)))
 
   assert.deepEqual(responses.map(({ body }) => body.event.tier), Array(10).fill(25))
   assert.deepEqual((await listInboxItems(event.host)).map(item => [item.kind, item.tier]), [['payment', 25]])
@@ -103,9 +103,9 @@ test('applies one receipt once when it is submitted ten times at once', async ()
 test('keeps the higher tier when the smaller of two overlapping upgrades completes last', async () => {
   const event = await server.createEvent()
   const smallPayment = await createPayment(server, event, 25)
-  await pay(event, await createPayment(server, event, 150))
+  await submitDevReceipt(event, await createPayment(server, event, 150))
 
-  const { body } = await pay(event, smallPayment)
+  const { body } = await submitDevReceipt(event, smallPayment)
 
   assert.deepEqual([body.payment.status, body.event.tier], ['paid', 150])
 })
@@ -114,7 +114,7 @@ test('ends at the highest tier when four upgrades complete at once', async () =>
   const event = await server.createEvent()
   const payments = await Promise.all([300, 150, 75, 25].map(tier => createPayment(server, event, tier)))
 
-  await Promise.all(payments.map(payment => pay(event, payment)))
+  await Promise.all(payments.map(payment => submitDevReceipt(event, payment)))
 
   assert.equal((await server.getEvent(event)).tier, 300)
 })
@@ -125,7 +125,7 @@ test('stores neither the payment nor the tier when the transaction fails', async
   await server.database.query('ALTER TABLE inbox_items ADD CONSTRAINT refuse_all CHECK (false) NOT VALID')
   t.after(() => server.database.query('ALTER TABLE inbox_items DROP CONSTRAINT refuse_all'))
 
-  await pay(event, payment)
+  await submitDevReceipt(event, payment)
 
   const { rows } = await server.database.query('SELECT status FROM payments WHERE id = $1', [payment.id])
   assert.deepEqual([rows[0].status, (await server.getEvent(event)).tier], ['pending', 5])
@@ -138,7 +138,7 @@ test('tells a device waiting at a full event of the upgrade, and admits it', asy
   const stream = await server.openStream(device, `/invitations/${event.join_code}/stream`)
   t.after(stream.close)
 
-  await pay(event, await createPayment(server, event, 25))
+  await submitDevReceipt(event, await createPayment(server, event, 25))
 
   await stream.waitForMessage(({ data }) => data.resources?.includes('event'))
   assert.equal((await server.joinGuest(event, device)).shots_used, 0)
@@ -147,7 +147,7 @@ test('tells a device waiting at a full event of the upgrade, and admits it', asy
 test('returns 404 for a receipt to another host\'s payment', async () => {
   const event = await server.createEvent()
   const payment = await createPayment(server, event, 25)
-  assert.equal((await pay({ host: await server.createHost() }, payment)).status, 404)
+  assert.equal((await submitDevReceipt({ host: await server.createHost() }, payment)).status, 404)
 })
 
 test('accepts the receipt of a deleted event, so that its transaction can be finished', async () => {
@@ -155,7 +155,7 @@ test('accepts the receipt of a deleted event, so that its transaction can be fin
   const payment = await createPayment(server, event, 25)
   await server.request(event.host, 'DELETE', `/events/${event.id}`)
 
-  const { status, body } = await pay(event, payment)
+  const { status, body } = await submitDevReceipt(event, payment)
 
   assert.deepEqual([status, body.payment.status, body.event], [200, 'paid', null])
 })
@@ -165,7 +165,7 @@ test('keeps a deleted account\'s payment without its host and event', async () =
   const payment = await createPayment(server, event, 25)
   await server.request(event.host, 'DELETE', '/me')
 
-  const { body } = await pay({ host: await server.createHost() }, payment)
+  const { body } = await submitDevReceipt({ host: await server.createHost() }, payment)
 
   assert.deepEqual([body.payment.status, body.payment.host_id, body.payment.event_id], ['paid', null, null])
 })

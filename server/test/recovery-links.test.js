@@ -108,11 +108,17 @@ test('returns 403 for a link whose guest has been removed since', async () => {
   assertError(await redeemLink(event, newDevice, link), 403, 'guest_removed')
 })
 
-test('creates no link for a removed guest', async () => {
+test('returns 403 to a removed guest who asks for a link', async () => {
   const { event, guest } = await createGuestWithLink()
   await server.removeGuest(event, guest)
 
   assertError(await requestLink(event, guest), 403, 'guest_removed')
+})
+
+test("returns 404 to the host who asks for a removed guest's link", async () => {
+  const { event, guest } = await createGuestWithLink()
+  await server.removeGuest(event, guest)
+
   assertError(await requestLinkAsHost(event, guest), 404, 'not_found')
 })
 
@@ -125,9 +131,14 @@ test('refuses a recovered device once its guest is removed', async () => {
   assertError(await server.uploadPhoto(newDevice), 403, 'guest_removed')
 })
 
-test('returns 404 to another host and to a device that has not joined', async () => {
-  const { event, guest, newDevice } = await createGuestWithLink()
+test('returns 404 to another host', async () => {
+  const { event, guest } = await createGuestWithLink()
 
   assertError(await requestLinkAsHost(event, guest, await server.createHost()), 404, 'not_found')
+})
+
+test('returns 404 to a device that has not joined', async () => {
+  const { event, newDevice } = await createGuestWithLink()
+
   assertError(await requestLink(event, newDevice), 404, 'not_found')
 })

@@ -113,9 +113,9 @@ test('a shot from a correct clock keeps its time, however long it was queued', (
 })
 
 test('a name gives the same result in decomposed form and with surrounding spaces', () => {
-  const parse = value => runUnlessRefused(() => parseName({ field: 'name', value, maxLength: 30 }))
+  const parseUnlessRefused = value => runUnlessRefused(() => parseName({ field: 'name', value, maxLength: 30 }))
 
   fc.assert(fc.property(fc.string({ unit: 'grapheme', maxLength: 35 }), name => {
-    assert.equal(parse(` ${name.normalize('NFD')}\n`), parse(name))
+    assert.equal(parseUnlessRefused(` ${name.normalize('NFD')}\n`), parseUnlessRefused(name))
   }), OPTIONS)
 })

@@ -66,7 +66,7 @@ async function openPayment (eventOptions) {
 }
 
 /** Buys tier 75 with the receipt that `createReceipt(payment)` returns. */
-async function purchase ({ client = server, store, createReceipt, ...eventOptions }) {
+async function purchaseTier ({ client = server, store, createReceipt, ...eventOptions }) {
   const { event, host, payment } = await openPayment(eventOptions)
   const receipt = await createReceipt(payment)
   const response = await submitReceipt(client, { host, payment, store, receipt })
@@ -76,7 +76,7 @@ async function purchase ({ client = server, store, createReceipt, ...eventOption
 function testRefusals (store, refusals) {
   for (const [description, createReceipt, expectedMessage] of refusals) {
     test(`refuses ${description} and keeps the tier`, async () => {
-      const { status, body, tier } = await purchase({ store, createReceipt })
+      const { status, body, tier } = await purchaseTier({ store, createReceipt })
       assert.deepEqual([status, body.error.code, tier], [422, 'invalid_receipt', 5])
       assert.match(body.error.message, expectedMessage)
     })
@@ -87,19 +87,19 @@ describe('App Store receipts', () => {
   const withChanges = changes => payment => createAppStoreReceipt(payment, changes)
 
   test('applies a valid transaction', async () => {
-    const { status, tier } = await purchase({ createReceipt: createAppStoreReceipt })
+    const { status, tier } = await purchaseTier({ createReceipt: createAppStoreReceipt })
     assert.deepEqual([status, tier], [200, 75])
   })
 
   test('accepts a sandbox transaction from a listed host', async () => {
     const host = await server.createHost({ email: REVIEW_EMAIL })
-    const { tier } = await purchase({ host, createReceipt: withChanges({ environment: 'Sandbox' }) })
+    const { tier } = await purchaseTier({ host, createReceipt: withChanges({ environment: 'Sandbox' }) })
     assert.equal(tier, 75)
   })
 
   for (const [price, currency, amountMinor] of [[22_990, 'EUR', 2299], [3_000_000, 'JPY', 3000]]) {
     test(`records a price of ${price} ${currency} milliunits as ${amountMinor} minor units`, async () => {
-      const { body } = await purchase({ createReceipt: withChanges({ price, currency }) })
+      const { body } = await purchaseTier({ createReceipt: withChanges({ price, currency }) })
       assert.deepEqual([body.payment.amount_minor, body.payment.currency], [amountMinor, currency])
     })
   }
@@ -145,7 +145,7 @@ describe('Play receipts', () => {
     createPlayReceipt(payment, { productId: 'guests_5_to_25' }).replace('5_to_25', '5_to_75')
 
   test('applies a valid purchase', async () => {
-    const { status, tier } = await purchase({ store: 'play_store', createReceipt: createPlayReceipt })
+    const { status, tier } = await purchaseTier({ store: 'play_store', createReceipt: createPlayReceipt })
     assert.deepEqual([status, tier], [200, 75])
   })
 
@@ -162,24 +162,24 @@ describe('Play receipts', () => {
 })
 
 describe('App Store notifications', () => {
-  async function notify (payment, notification, signPayload = signAsAppStore) {
+  async function sendNotification (payment, notification, signPayload = signAsAppStore) {
     const data = { signedTransactionInfo: await createAppStoreReceipt(payment) }
     const body = { signedPayload: await signPayload({ data, ...notification }) }
     return server.request(null, 'POST', '/store-notifications/app-store', { body })
   }
 
-  async function submit ({ host, payment }) {
+  async function submitOrder ({ host, payment }) {
     return submitReceipt(server, { host, payment, receipt: await createAppStoreReceipt(payment) })
   }
 
   /** Pays, sends the notifications in order, and returns the payment's status and the tier. */
   async function payAndNotify (notifications) {
     const order = await openPayment()
-    await submit(order)
+    await submitOrder(order)
     for (const notification of notifications) {
-      assert.equal((await notify(order.payment, notification)).status, 200)
+      assert.equal((await sendNotification(order.payment, notification)).status, 200)
     }
-    const { body } = await submit(order)
+    const { body } = await submitOrder(order)
     return [body.payment.status, body.event.tier]
   }
 
@@ -204,14 +204,15 @@ describe('App Store notifications', () => {
 
   test('a receipt that was refunded before its submission is refused', async () => {
     const order = await openPayment()
-    await notify(order.payment, refund)
-    const { status } = await submit(order)
+    await sendNotification(order.payment, refund)
+    const { status } = await submitOrder(order)
     assert.deepEqual([status, (await server.getEvent(order.event)).tier], [422, 5])
   })
 
   test('a notification under a wrong root is refused', async () => {
     const { payment } = await openPayment()
-    const { status } = await notify(payment, refund, await createAppStoreSigner({ root: otherRoot }))
+    const signPayload = await createAppStoreSigner({ root: otherRoot })
+    const { status } = await sendNotification(payment, refund, signPayload)
     assert.equal(status, 422)
   })
 })
@@ -232,7 +233,7 @@ describe('the production entry', () => {
 
   async function purchaseInBothStores (client) {
     const results = await Promise.all(['app_store', 'play_store'].map(store =>
-      purchase({ client, store, createReceipt: createDevReceipt })))
+      purchaseTier({ client, store, createReceipt: createDevReceipt })))
     return results.map(({ body, tier }) => [body.error.code, tier])
   }
 
@@ -248,13 +249,13 @@ describe('the production entry', () => {
 
   test('trusts no root but Apple\'s', async t => {
     const client = await spawnProcess(t, STORE_SETTINGS)
-    const { body } = await purchase({ client, createReceipt: createAppStoreReceipt })
+    const { body } = await purchaseTier({ client, createReceipt: createAppStoreReceipt })
     assert.match(body.error.message, /pinned root/)
   })
 
   test('verifies a Play purchase with PLAY_STORE_PUBLIC_KEY', async t => {
     const client = await spawnProcess(t, STORE_SETTINGS)
-    const { tier } = await purchase({ client, store: 'play_store', createReceipt: createPlayReceipt })
+    const { tier } = await purchaseTier({ client, store: 'play_store', createReceipt: createPlayReceipt })
     assert.equal(tier, 75)
   })
 })

@@ -3,7 +3,7 @@ import { describe, test } from 'node:test'
 
 import { HOUR_MS } from '#src/clock.js'
 import { createCoalescer } from '#src/streams/coalescer.js'
-import { invalidateForGuests, invalidateForHost } from '#src/streams/publish.js'
+import { publishInvalidations } from '#src/streams/publish.js'
 import { assertError } from '#test/support/assertions.js'
 import { createDevice } from '#test/support/fixtures.js'
 import { shareTestServer } from '#test/support/test-server.js'
@@ -19,8 +19,7 @@ const listResources = stream => stream.messages.flatMap(message => message.data.
 
 /** Messages arrive in order, so a marker sent last shows that nothing else is on its way. */
 async function collectResources (stream, event) {
-  await invalidateForHost(server.database, { event, resources: [MARKER] })
-  await invalidateForGuests(server.database, { event, resources: [MARKER] })
+  await publishInvalidations(server.database, { event, host: [MARKER], guests: [MARKER] })
   await waitUntil(() => listResources(stream).includes(MARKER))
   stream.close()
   return [...new Set(listResources(stream))].filter(resource => resource !== MARKER).sort()

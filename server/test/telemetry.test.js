@@ -1,18 +1,17 @@
 import assert from 'node:assert/strict'
 import { beforeEach, test } from 'node:test'
 
-import { HOUR_MS } from '#src/clock.js'
+import { DAY_MS } from '#src/clock.js'
 import { createRedactor } from '#src/telemetry/redaction.js'
 import { createDevice } from '#test/support/fixtures.js'
 import { shareTestServer, startServerForTest } from '#test/support/test-server.js'
 
-const DAY_MS = 24 * HOUR_MS
 const SHOT = { name: 'shot_taken' }
 const server = shareTestServer({ runsWorker: false })
 
 beforeEach(() => server.database.query('DELETE FROM telemetry_records'))
 
-function submit (records, { caller = null, target = server } = {}) {
+function submitRecords (records, { caller = null, target = server } = {}) {
   return target.request(caller, 'POST', '/telemetry', { body: { source: 'web', records } })
 }
 
@@ -23,8 +22,8 @@ async function listRows (target = server) {
 }
 
 test('counts identical records of one day in one row', async () => {
-  await submit([SHOT, SHOT])
-  await submit([SHOT])
+  await submitRecords([SHOT, SHOT])
+  await submitRecords([SHOT])
   assert.deepEqual(await listRows(), [{ name: 'shot_taken', message: '', record_count: 3 }])
 })
 
@@ -37,19 +36,19 @@ const INVALID_BATCHES = {
 
 for (const [description, records] of Object.entries(INVALID_BATCHES)) {
   test(`returns 400 for ${description}`, async () => {
-    assert.equal((await submit(records)).status, 400)
+    assert.equal((await submitRecords(records)).status, 400)
   })
 }
 
 test('accepts 300 guests behind one IP address at once', async () => {
   const responses = await Promise.all(
-    Array.from({ length: 300 }, () => submit([SHOT], { caller: createDevice() })))
+    Array.from({ length: 300 }, () => submitRecords([SHOT], { caller: createDevice() })))
   assert.deepEqual([...new Set(responses.map(response => response.status))], [204])
 })
 
 test('returns 429 for the 31st batch of one device in a minute', async () => {
   const caller = createDevice()
-  const responses = await Promise.all(Array.from({ length: 31 }, () => submit([SHOT], { caller })))
+  const responses = await Promise.all(Array.from({ length: 31 }, () => submitRecords([SHOT], { caller })))
   assert.equal(responses.filter(response => response.status === 429).length, 1)
 })
 
@@ -57,7 +56,7 @@ test('counts errors without their text past 500 an hour', async t => {
   const target = await startServerForTest(t, { runsWorker: false })
   const records = Array(20).fill({ name: 'uncaught_error', message: 'failed' })
 
-  await Promise.all(Array.from({ length: 26 }, () => submit(records, { target })))
+  await Promise.all(Array.from({ length: 26 }, () => submitRecords(records, { target })))
 
   assert.deepEqual(
     (await listRows(target)).map(row => [row.message, row.record_count]), [['', 20], ['failed', 500]])
@@ -68,20 +67,20 @@ test('redacts the names of the sender\'s event and its guests', async () => {
   const caller = await server.joinGuest(event, { displayName: 'Søren' })
   await server.joinGuest(event, { displayName: '佐藤' })
 
-  await submit([{ name: 'uncaught_error', message: 'SØREN, 佐藤 at Maya & Theo (2031)' }], { caller })
+  await submitRecords([{ name: 'uncaught_error', message: 'SØREN, 佐藤 at Maya & Theo (2031)' }], { caller })
 
   assert.equal((await listRows())[0].message, '[redacted], [redacted] at [redacted]')
 })
 
 test('stores a message with a NUL character', async () => {
-  await submit([{ name: 'uncaught_error', message: 'a\0b' }])
+  await submitRecords([{ name: 'uncaught_error', message: 'a\0b' }])
   assert.equal((await listRows())[0].message, 'a b')
 })
 
 for (const [ageDays, expectedRowCount] of [[29, 1], [30, 0]]) {
   test(`has ${expectedRowCount} rows after ${ageDays} days`, async () => {
     server.clock.freeze()
-    await submit([SHOT])
+    await submitRecords([SHOT])
 
     server.clock.advance(ageDays * DAY_MS)
     await server.worker.runOnce()

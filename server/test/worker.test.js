@@ -37,15 +37,15 @@ test('catches up from draft to revealed after downtime', async () => {
 })
 
 test('announces a reveal that only the clock caused to the host and to guests', async t => {
-  const running = await startServerForTest(t)
-  const event = await running.createEvent()
-  const guest = await running.joinGuest(event)
+  const runningServer = await startServerForTest(t)
+  const event = await runningServer.createEvent()
+  const guest = await runningServer.joinGuest(event)
   const streams = [
-    await running.openStream(event.host, '/me/stream'),
-    await running.openStream(guest, `/invitations/${event.join_code}/stream`)
+    await runningServer.openStream(event.host, '/me/stream'),
+    await runningServer.openStream(guest, `/invitations/${event.join_code}/stream`)
   ]
 
-  running.clock.set(event.reveal_at)
+  runningServer.clock.set(event.reveal_at)
 
   for (const stream of streams) {
     const message = await stream.waitForMessage(({ data }) => data.resources?.includes('photos'))

@@ -52,7 +52,7 @@ handleSubmit({
   form: codeForm,
   nextElement: document.querySelector('#confirmation'),
   async submit (email) {
-    const code = codeForm.elements.code.value.replace(/\s/g, '')
+    const code = codeForm.elements.code.value
     const response = await sendRequest('POST', '/auth/verify', { body: { email, code } })
     const { token } = await response.json()
     await sendRequest('DELETE', '/me', { headers: { Authorization: `Bearer ${token}` } })

@@ -15,7 +15,6 @@ export async function signOut ({ database }, sessionTokenHash) {
 export async function deleteAccount (services, host) {
   const storageKeys = await withTransaction(services.database, async client => {
     await deleteSignInCodes(client, host.email)
-    // The lock keeps a concurrent request from adding an event.
     await lockHost(client, host.id)
     const keys = await deleteEventRows(client, await lockHostEvents(client, host.id))
     await deleteHost(client, host.id)

@@ -1,17 +1,19 @@
 // Who sent a request: a host with a session, a device with its token, or nobody.
 
 import { findSessionHost } from '#src/auth/queries.js'
+import { DAY_MS } from '#src/clock.js'
 import { createUnauthorizedError } from '#src/errors.js'
 import { createToken, hashToken, isToken } from '#src/tokens.js'
 
 const DEVICE_HEADER = 'X-Device-Token'
 const DEVICE_COOKIE = 'device_token'
-const DEVICE_COOKIE_MAX_AGE_MS = 400 * 24 * 60 * 60 * 1000
+const DEVICE_COOKIE_MAX_AGE_MS = 400 * DAY_MS
 
 export function createCallerIdentifier ({ database }) {
   return async function identifyCaller (request, response, next) {
     const sessionToken = request.get('Authorization')?.match(/^Bearer +(.*)$/i)?.[1]
-    const deviceToken = request.get(DEVICE_HEADER) ?? request.cookies[DEVICE_COOKIE]
+    // Some base64url encoders add padding.
+    const deviceToken = request.get(DEVICE_HEADER)?.replace(/=$/, '') ?? request.cookies[DEVICE_COOKIE]
     const sessionTokenHash = sessionToken && hashToken(sessionToken)
 
     request.caller = {

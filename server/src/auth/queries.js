@@ -14,8 +14,12 @@ export function upsertHost (database, { email, now }) {
     RETURNING *`, [email, now])
 }
 
+/**
+ * Orders creating an event with deleting the account. FOR UPDATE would also block the foreign key
+ * checks of transactions that hold an event's lock, and deadlock with them.
+ */
 export async function lockHost (client, hostId) {
-  await client.query('SELECT FROM hosts WHERE id = $1 FOR UPDATE', [hostId])
+  await client.query('SELECT FROM hosts WHERE id = $1 FOR NO KEY UPDATE', [hostId])
 }
 
 export async function deleteHost (client, hostId) {

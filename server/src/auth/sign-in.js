@@ -7,6 +7,7 @@ import { renderSignInMail } from '#src/auth/sign-in-mail.js'
 import { addMilliseconds, MINUTE_MS } from '#src/clock.js'
 import { withTransaction } from '#src/database.js'
 import { ApiError, createValidationError } from '#src/errors.js'
+import { isRecipientRefused } from '#src/mail/mailer.js'
 import { createToken, hashToken } from '#src/tokens.js'
 
 const CODE_LENGTH = 6
@@ -18,9 +19,13 @@ function hashCode ({ config, email, code }) {
   return createHmac('sha256', config.secretKey).update(`sign-in:${email}:${code}`).digest('hex')
 }
 
+// Reads full-width digits, and drops the spaces, hyphens and direction marks of a pasted code.
+function normalizeCode (code) {
+  return code.normalize('NFKC').replace(/[\s\p{Pd}\p{Cf}]/gu, '')
+}
+
 function toMailError (cause) {
-  const isRecipientRefused = cause.command === 'RCPT TO' && cause.responseCode >= 500
-  if (isRecipientRefused) return createValidationError('the SMTP server refused the email address')
+  if (isRecipientRefused(cause)) return createValidationError('the SMTP server refused the email address')
   return new ApiError({
     status: 503,
     code: 'mail_unavailable',
@@ -52,7 +57,7 @@ export async function createSession (database, { email, now }) {
 
 export async function verifySignInCode ({ config, database, clock }, { email, code }) {
   const now = clock.now()
-  const codeHash = hashCode({ config, email, code: code.normalize('NFKC').replace(/\s/g, '') })
+  const codeHash = hashCode({ config, email, code: normalizeCode(code) })
 
   // A wrong code returns instead of throwing, so that its failed attempt is committed.
   const session = await withTransaction(database, async client => {

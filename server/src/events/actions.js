@@ -1,8 +1,9 @@
+import { lockHost } from '#src/auth/queries.js'
 import { withTransaction } from '#src/database.js'
 import { eraseKeys, recordErasures } from '#src/erasures.js'
 import { createJoinCode } from '#src/events/join-code.js'
 import {
-  deleteEvents, getEventByClientId, insertEvent, lockHostEvent, updateEventRules
+  deleteEvents, findEventByClientId, insertEvent, lockHostEvent, updateEventRules
 } from '#src/events/queries.js'
 import { buildEvent } from '#src/events/rules.js'
 import { isAlbumUnlocked, resolveEventState } from '#src/events/state.js'
@@ -10,12 +11,15 @@ import { persistEventState } from '#src/events/transitions.js'
 import { getEventKey } from '#src/storage.js'
 import { invalidateForHost, publishInvalidations } from '#src/streams/publish.js'
 
-/** Resolves to `{ event, isNew }`. A repeated `clientId` gives the stored event. */
+/** Resolves to `{ event, isNew }`. A repeated `clientId` succeeds, also once `ends_at` has passed. */
 export function createEvent ({ database, clock }, { hostId, clientId, rules }) {
-  const now = clock.now()
-  const draft = buildEvent(rules, now)
-
   return withTransaction(database, async client => {
+    await lockHost(client, hostId)
+    const storedEvent = await findEventByClientId(client, { hostId, clientId })
+    if (storedEvent) return { event: storedEvent, isNew: false }
+
+    const now = clock.now()
+    const draft = buildEvent(rules, now)
     const event = await insertEvent(client, {
       ...draft,
       host_id: hostId,
@@ -24,8 +28,6 @@ export function createEvent ({ database, clock }, { hostId, clientId, rules }) {
       state: resolveEventState(draft, now),
       created_at: now
     })
-    if (!event) return { event: await getEventByClientId(client, { hostId, clientId }), isNew: false }
-
     await invalidateForHost(client, { event, resources: ['event'] })
     return { event, isNew: true }
   })

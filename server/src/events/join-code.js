@@ -8,9 +8,9 @@ export function createJoinCode () {
   return Array.from({ length: JOIN_CODE_LENGTH }, () => ALPHABET[randomInt(ALPHABET.length)]).join('')
 }
 
-/** Drops the spaces, hyphens and sentence punctuation that come with a typed or pasted code. */
+/** Reads full-width characters, and drops the spaces and punctuation of a typed or pasted code. */
 export function normalizeJoinCode (value) {
-  return value.toUpperCase().replace(/[^A-Z0-9]/g, '')
+  return value.normalize('NFKC').toUpperCase().replace(/[^A-Z0-9]/g, '')
 }
 
 export function getJoinUrl ({ config, event }) {

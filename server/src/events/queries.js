@@ -28,10 +28,6 @@ export function findEventByClientId (database, { hostId, clientId }) {
   return queryRow(database, 'SELECT * FROM events WHERE host_id = $1 AND client_id = $2', [hostId, clientId])
 }
 
-export async function getEventByClientId (database, { hostId, clientId }) {
-  return requireEvent(await findEventByClientId(database, { hostId, clientId }))
-}
-
 /** Resolves to undefined when the event does not exist. */
 export function lockEvent (client, eventId) {
   return queryRow(client, `SELECT * FROM events WHERE id = $1 ${LOCK}`, [eventId])
@@ -80,7 +76,6 @@ function getRuleValues (event) {
   ]
 }
 
-/** Resolves to undefined when the host has an event with the same `client_id`. */
 export function insertEvent (database, event) {
   return queryRow(database, `
     INSERT INTO events (
@@ -89,7 +84,6 @@ export function insertEvent (database, event) {
       created_at
     )
     VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, $13, $14, $15, $16)
-    ON CONFLICT (host_id, client_id) DO NOTHING
     RETURNING *`,
   [...getRuleValues(event), event.host_id, event.client_id, event.join_code, event.state, event.created_at])
 }

@@ -2,7 +2,7 @@ import { Router } from 'express'
 
 import { requireHost } from '#src/auth/caller.js'
 import { changeEvent, createEvent, deleteEvent } from '#src/events/actions.js'
-import { findEventByClientId, getHostEvent, listHostEvents } from '#src/events/queries.js'
+import { getHostEvent, listHostEvents } from '#src/events/queries.js'
 import { applyEdit, applyEnd, applyReveal, applyStart, parseEventRules } from '#src/events/rules.js'
 import { loadHostEventResponse, loadHostEventResponses } from '#src/events/serializers.js'
 import { createSharedRateLimit } from '#src/rate-limit.js'
@@ -17,16 +17,6 @@ export function createEventRouter (services) {
   const eventsPerHost =
     createSharedRateLimit({ database, name: 'events-per-host', points: 100, durationSeconds: 3600 })
 
-  // A retry skips the rules, because its `ends_at` may have passed since the first request.
-  async function findOrCreateEvent ({ hostId, clientId, fields }) {
-    const storedEvent = clientId && await findEventByClientId(database, { hostId, clientId })
-    if (storedEvent) return { event: storedEvent, isNew: false }
-
-    const rules = parseEventRules(fields)
-    await eventsPerHost.consume(hostId)
-    return createEvent(services, { hostId, clientId, rules })
-  }
-
   async function sendChangedEvent (request, response, applyChange) {
     const event = await changeEvent(services, { ...getEventScope(request), applyChange })
     response.json(await loadHostEventResponse(services, event))
@@ -38,8 +28,10 @@ export function createEventRouter (services) {
   })
 
   router.post('/events', async (request, response) => {
-    const { client_id: clientId, ...fields } = request.body
-    const { event, isNew } = await findOrCreateEvent({ hostId: requireHost(request).id, clientId, fields })
+    const hostId = requireHost(request).id
+    const { client_id: clientId, ...rules } = parseEventRules(request.body)
+    await eventsPerHost.consume(hostId)
+    const { event, isNew } = await createEvent(services, { hostId, clientId, rules })
     response.status(isNew ? 201 : 200).json(await loadHostEventResponse(services, event))
   })
 

@@ -9,13 +9,24 @@ import { isTimeZone } from '#src/local-time.js'
 import { parseName } from '#src/names.js'
 
 const MAX_NAME_LENGTH = 60
+// Every time of an event, `reveal_at` included, must have a four-digit year in a response.
+const MIN_YEAR = 1
+const MAX_YEAR = 9998
+
+function parseEventTime (field, value) {
+  const time = parseTime(field, value)
+  if (time.getUTCFullYear() < MIN_YEAR || time.getUTCFullYear() > MAX_YEAR) {
+    throw createValidationError(`${field} ${value} is not in the years ${MIN_YEAR} to ${MAX_YEAR}`)
+  }
+  return time
+}
 
 /** Converts the fields of a request body that the OpenAPI schema cannot fully check. */
 export function parseEventRules (body) {
   const rules = { ...body }
   if ('name' in body) rules.name = parseName({ field: 'name', value: body.name, maxLength: MAX_NAME_LENGTH })
-  if ('starts_at' in body) rules.starts_at = parseTime('starts_at', body.starts_at)
-  if ('ends_at' in body) rules.ends_at = parseTime('ends_at', body.ends_at)
+  if ('starts_at' in body) rules.starts_at = parseEventTime('starts_at', body.starts_at)
+  if ('ends_at' in body) rules.ends_at = parseEventTime('ends_at', body.ends_at)
   if ('time_zone' in body && !isTimeZone(body.time_zone)) {
     throw createValidationError(`time_zone ${body.time_zone} is not an IANA time zone`)
   }

@@ -1,7 +1,7 @@
 import { Router } from 'express'
 
 import { requireHost } from '#src/auth/caller.js'
-import { addMilliseconds, HOUR_MS } from '#src/clock.js'
+import { addMilliseconds, DAY_MS } from '#src/clock.js'
 import { createNotFoundError } from '#src/errors.js'
 import { getHostEvent } from '#src/events/queries.js'
 import { getExportableAlbum, isExportExpired, requeueIfStale } from '#src/exports/current-export.js'
@@ -10,7 +10,7 @@ import { getEventFileName } from '#src/exports/file-names.js'
 import { getExportUrl } from '#src/exports/link.js'
 import { findEventExport, upsertExport } from '#src/exports/queries.js'
 
-const LINK_LIFETIME_MS = 7 * 24 * HOUR_MS
+const LINK_LIFETIME_MS = 7 * DAY_MS
 
 function serializeExport ({ config, event, album, job }) {
   return {

@@ -17,6 +17,8 @@ const CODES_BY_STATUS = {
 const STORAGE_ERROR_CODES = ['ENOSPC', 'EDQUOT', 'EROFS', 'EIO']
 // A refused connection, and PostgreSQL's states for shutdown, start-up and too many connections.
 const DATABASE_ERROR_CODES = ['ECONNREFUSED', '57P01', '57P02', '57P03', '53300']
+// The request's host, event, guest or photo was deleted between its lookup and its insert.
+const FOREIGN_KEY_VIOLATION = '23503'
 // Set by a file response that failed before its first byte.
 const FILE_HEADERS = ['Content-Disposition', 'Content-Type', 'ETag', 'Last-Modified']
 
@@ -31,6 +33,7 @@ function toApiError (error) {
   }
   // The message of a missing file holds its absolute path.
   if (error.status === 404) return createNotFoundError('the resource does not exist')
+  if (error.code === FOREIGN_KEY_VIOLATION) return createNotFoundError('the resource has been deleted')
   if (error.status in CODES_BY_STATUS) {
     return new ApiError({ status: error.status, code: CODES_BY_STATUS[error.status], message: error.message })
   }

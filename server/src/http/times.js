@@ -1,7 +1,7 @@
 import { createValidationError } from '#src/errors.js'
 
-const MIN_YEAR = 1
-const MAX_YEAR = 9998
+// Date cannot read an offset such as `+02`.
+const HOUR_ONLY_OFFSET = /[+-]\d\d$/
 
 // Date reads February 30 as a day in March.
 function isCalendarDate (date) {
@@ -10,10 +10,9 @@ function isCalendarDate (date) {
 
 /** The validator has checked the format, which still admits leap seconds and impossible dates. */
 export function parseTime (field, value) {
-  const time = new Date(value)
-  const year = time.getUTCFullYear()
-  if (!(year >= MIN_YEAR && year <= MAX_YEAR && isCalendarDate(value.slice(0, 'YYYY-MM-DD'.length)))) {
-    throw createValidationError(`${field} ${value} is not a time in the years ${MIN_YEAR} to ${MAX_YEAR}`)
+  const time = new Date(value.replace(HOUR_ONLY_OFFSET, '$&:00'))
+  if (Number.isNaN(time.getTime()) || !isCalendarDate(value.slice(0, 'YYYY-MM-DD'.length))) {
+    throw createValidationError(`${field} ${value} is not a valid date and time`)
   }
   return time
 }

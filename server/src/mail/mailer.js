@@ -3,6 +3,11 @@ import nodemailer from 'nodemailer'
 // A sign-in request waits for the SMTP server, so the library's minutes are too long.
 const SMTP_TIMEOUT_MS = 10_000
 
+/** Whether a failed `send` was the SMTP server's permanent refusal of the address. */
+export function isRecipientRefused (error) {
+  return error.command === 'RCPT TO' && error.responseCode >= 500
+}
+
 export function createMailer ({ config }) {
   const transport = nodemailer.createTransport({
     url: config.smtpUrl,

@@ -3,6 +3,7 @@
 
 import { addMilliseconds, MINUTE_MS, SECOND_MS } from '#src/clock.js'
 import { withTransaction } from '#src/database.js'
+import { isRecipientRefused } from '#src/mail/mailer.js'
 import {
   ALBUM_READY_TITLE, formatCount, renderAlbumReadyMail
 } from '#src/notifications/album-ready-mail.js'
@@ -34,7 +35,12 @@ export async function enqueueAlbumReady (client, { event, now }) {
   }
 }
 
-// Returns whether a delivery was due.
+function getRetryTime (delivery, now) {
+  const delayMs = Math.min(FIRST_RETRY_DELAY_MS * 2 ** delivery.attempt_count, MAX_RETRY_DELAY_MS)
+  return addMilliseconds(now, delayMs)
+}
+
+// Resolves to whether a delivery was due.
 function attemptNextDelivery (services, channel) {
   const { database, clock, logger } = services
   return withTransaction(database, async client => {
@@ -43,15 +49,19 @@ function attemptNextDelivery (services, channel) {
 
     const [event] = await listEventsWithCounts(client, [delivery.event_id])
     const coverPhotos = await listCoverPhotos(client, [event.id])
+    let needsRetry = false
     try {
       await SENDERS[channel](services, { event, coverPhotos, hostEmail: delivery.host_email })
     } catch (error) {
-      logger.warn({ err: error, eventId: event.id, channel }, 'album-ready delivery failed')
-      const delayMs = Math.min(FIRST_RETRY_DELAY_MS * 2 ** delivery.attempt_count, MAX_RETRY_DELAY_MS)
-      await postponeDelivery(client, { delivery, nextAttemptAt: addMilliseconds(clock.now(), delayMs) })
-      return true
+      needsRetry = !isRecipientRefused(error)
+      logger.warn({ err: error, eventId: event.id, channel, needsRetry }, 'album-ready delivery failed')
     }
-    await deleteDelivery(client, delivery)
+
+    if (needsRetry) {
+      await postponeDelivery(client, { delivery, nextAttemptAt: getRetryTime(delivery, clock.now()) })
+    } else {
+      await deleteDelivery(client, delivery)
+    }
     return true
   })
 }

@@ -25,7 +25,7 @@ export function createCalendarRouter ({ config, database, clock }) {
       url,
       alarms: [{ type: 'display', trigger: event.reveal_at }]
     })
-    response.attachment('reveal.ics').send(calendar.toString())
+    response.set('Cache-Control', 'no-store').attachment('reveal.ics').send(calendar.toString())
   })
 
   return router

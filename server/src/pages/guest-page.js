@@ -5,6 +5,7 @@ import path from 'node:path'
 
 import express, { Router } from 'express'
 
+import { ApiError } from '#src/errors.js'
 import { getJoinUrl, normalizeJoinCode } from '#src/events/join-code.js'
 import { findEventByJoinCode } from '#src/events/queries.js'
 import { html } from '#src/html.js'
@@ -25,19 +26,31 @@ function renderEventHead ({ config, event }) {
     <meta name="twitter:card" content="summary_large_image">`
 }
 
+/** `text` is a join code, or a join link with any query that a chat app added. */
+function extractJoinCode (text) {
+  return normalizeJoinCode(text.match(/\/j\/([^/?#]*)/i)?.[1] ?? text)
+}
+
+function readTemplate (directory) {
+  return readFile(path.join(directory, 'index.html'), 'utf8').catch(cause => {
+    const message = 'GUEST_PAGE_DIRECTORY has no readable index.html; `npm run build` creates it'
+    throw new ApiError({ status: 503, code: 'guest_page_unavailable', message, cause })
+  })
+}
+
 export function createGuestPageRouter ({ config, database }) {
   const router = Router()
   const directory = config.guestPageDirectory
 
-  // The target of the landing page's form. A pasted join link works as well as its code.
+  // The target of the landing page's form.
   router.get('/j', (request, response) => {
-    const joinCode = normalizeJoinCode(String(request.query.code ?? '').split(/\/j\//i).at(-1))
+    const joinCode = extractJoinCode(String(request.query.code ?? ''))
     response.redirect(joinCode ? `/j/${joinCode}` : '/')
   })
 
   router.get('/j/:joinCode', async (request, response) => {
     const event = await findEventByJoinCode(database, request.params.joinCode)
-    const template = await readFile(path.join(directory, 'index.html'), 'utf8')
+    const template = await readTemplate(directory)
     const head = event ? renderEventHead({ config, event }) : UNKNOWN_EVENT_HEAD
     response
       .status(event ? 200 : 404)

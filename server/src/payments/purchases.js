@@ -7,13 +7,12 @@ import { createInvalidReceiptError } from '#src/payments/errors.js'
 import {
   getHostPayment, isRefunded, lockProviderRef, markPaymentPaid, raiseEventTier, upsertRefund
 } from '#src/payments/queries.js'
-import { invalidateForGuests, invalidateForHost } from '#src/streams/publish.js'
+import { publishInvalidations } from '#src/streams/publish.js'
 
 async function grantTier (client, { payment, now }) {
   const event = await raiseEventTier(client, { eventId: payment.event_id, tier: payment.tier })
   await addInboxItem(client, { event, kind: 'payment', tier: payment.tier, now })
-  await invalidateForHost(client, { event, resources: ['event'] })
-  await invalidateForGuests(client, { event, resources: ['event'] })
+  await publishInvalidations(client, { event, host: ['event'], guests: ['event'] })
 }
 
 /** Idempotent: the app resubmits a receipt until it has seen a 200. Returns `{payment, event}`. */

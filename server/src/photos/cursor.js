@@ -2,7 +2,7 @@
 
 import { createValidationError } from '#src/errors.js'
 
-const CURSOR_PATTERN = /^(\d{1,14})_([0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12})$/
+const CURSOR_PATTERN = /^(-?\d{1,14})_([0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12})$/
 
 export function encodeCursor (photo) {
   return `${photo.taken_at.getTime()}_${photo.id}`

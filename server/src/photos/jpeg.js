@@ -16,10 +16,13 @@ const MARKERS = {
   app2: 0xe2,
   app14: 0xee
 }
+const PROGRESSIVE_FRAME_MARKER = 0xc2
 // Baseline, extended and progressive: the frame types that browsers and phones display.
-const FRAME_MARKERS = [0xc0, 0xc1, 0xc2]
+const FRAME_MARKERS = [0xc0, 0xc1, PROGRESSIVE_FRAME_MARKER]
 const FRAME_HEADER_BYTES = 6
 const SEGMENT_HEADER_BYTES = 4
+// The last bytes of a scan header, which have this one valid value unless the frame is progressive.
+const SEQUENTIAL_SCAN_PARAMETERS = Buffer.from([0, 63, 0])
 const ICC_SIGNATURE = Buffer.from('ICC_PROFILE\0', 'latin1')
 const ADOBE_SIGNATURE = Buffer.from('Adobe', 'latin1')
 // Orientations from this one up turn the image by 90 degrees.
@@ -51,8 +54,9 @@ function readSegments (jpeg) {
   const segments = []
   let offset = 2
   while (segments.length < MAX_SEGMENT_COUNT) {
-    if (jpeg[offset] !== MARKER_PREFIX) throw createInvalidImageError(`no marker at offset ${offset}`)
-    // A marker may be preceded by any number of fill bytes.
+    // Like any decoder, this skips padding between segments and fill bytes before a marker.
+    offset = jpeg.indexOf(MARKER_PREFIX, offset)
+    if (offset === -1) throw createInvalidImageError('the end-of-image marker is missing')
     while (jpeg[offset + 1] === MARKER_PREFIX) offset += 1
     const marker = jpeg[offset + 1]
     if (marker === MARKERS.endOfImage) return segments
@@ -93,6 +97,24 @@ function readFrameSize (segments) {
   return { height: frame.payload.readUInt16BE(1), width: frame.payload.readUInt16BE(3) }
 }
 
+// Samsung cameras write zeros for the parameters. Viewers ignore them, but sharp refuses the image.
+function repairSequentialScan ({ marker, payload, bytes }) {
+  if (marker !== MARKERS.startOfScan || payload.length < SEQUENTIAL_SCAN_PARAMETERS.length) return [bytes]
+  const headerEnd = SEGMENT_HEADER_BYTES + payload.length
+  return [
+    bytes.subarray(0, headerEnd - SEQUENTIAL_SCAN_PARAMETERS.length),
+    SEQUENTIAL_SCAN_PARAMETERS,
+    bytes.subarray(headerEnd)
+  ]
+}
+
+function listImageChunks (segments) {
+  const isProgressive = segments.some(segment => segment.marker === PROGRESSIVE_FRAME_MARKER)
+  return segments
+    .filter(isImageSegment)
+    .flatMap(segment => isProgressive ? [segment.bytes] : repairSequentialScan(segment))
+}
+
 function encodeSegment (marker, payload) {
   const header = Buffer.from([MARKER_PREFIX, marker, 0, 0])
   header.writeUInt16BE(payload.length + 2, 2)
@@ -112,7 +134,7 @@ export function replaceJpegMetadata (jpeg, { takenAt, timeZone }) {
   const data = Buffer.concat([
     Buffer.from([MARKER_PREFIX, MARKERS.startOfImage]),
     encodeSegment(MARKERS.app1, encodeExif({ takenAt, timeZone, orientation })),
-    ...segments.filter(isImageSegment).map(segment => segment.bytes),
+    ...listImageChunks(segments),
     Buffer.from([MARKER_PREFIX, MARKERS.endOfImage])
   ])
   const isTransposed = orientation >= FIRST_TRANSPOSED_ORIENTATION

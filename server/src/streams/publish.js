@@ -32,10 +32,6 @@ export function invalidateForHost (database, { event, resources }) {
   return publishInvalidations(database, { event, host: resources })
 }
 
-export function invalidateForGuests (database, { event, resources }) {
-  return publishInvalidations(database, { event, guests: resources })
-}
-
 export function pushToHost (database, { hostId, message }) {
   return publish(database, [{ topic: getHostTopic(hostId), type: 'push', data: message }])
 }

@@ -30,7 +30,7 @@ export function renderAccountDeletionPage (config) {
         else’s event stay in their album.</p>
 
       <h2>Guests have no account</h2>
-      <p>To have your name or photos erased from an event, ask its host or write to
+      <p>An event’s host can delete any of your photos. To have your name erased too, write to
         ${renderSupportLink(config)}.</p>
       <script type="module" src="/site/account-deletion.js"></script>`
   })

@@ -17,7 +17,8 @@ export function renderPrivacyPage (config) {
           album is ready; your events’ names, times, time zone and rules; and a random identifier
           of your app installation, for notifications.</li>
         <li><strong>From guests:</strong> the name you type, and a random token that lets your
-          phone return to your roll. A browser keeps it in our only cookie, for 400 days.</li>
+          phone return to your roll. A browser keeps it in our only cookie, for 400 days after
+          you last open an event.</li>
         <li><strong>Photos</strong> taken with the event’s camera, with their time, their look and
           which camera took them. We remove location and device details from every photo. Test
           Camera shots never leave your phone.</li>
@@ -47,9 +48,10 @@ export function renderPrivacyPage (config) {
 
       <h2>How long we keep it</h2>
       <ul>
+        <li>Your email address: until you delete your account.</li>
         <li>Events, guest names and photos: until the host deletes the event or their account. A
-          photo that the host deletes is erased at once. A removed guest’s photos are hidden from
-          everyone, and erased with the event.</li>
+          photo that the host deletes is hidden at once and erased within minutes. A removed guest’s
+          name and photos are hidden from everyone, and erased with the event.</li>
         <li>Usage data and diagnostics: 30 days.</li>
         <li>Purchase records: kept after an account is deleted, with no link to the person.</li>
         <li>On your phone: shots that are waiting to be sent, and a copy of what you last viewed,
