@@ -6,6 +6,11 @@
   padding-top: var(--space-lg);
 }
 
+/* Sticky in short viewports too, because the end of the album can be thousands of rows away. */
+.album .page-footer {
+  position: sticky;
+}
+
 .album .page-footer .button {
   max-width: 520px;
   margin: 0 auto;
