@@ -1,7 +1,7 @@
 import './styles/base.css'
 import { render } from 'preact'
 
-import { parseJoinLink } from '#shared/join-link.js'
+import { parseJoinCode } from '#shared/join-link.js'
 import { App } from '#web/app.jsx'
 import { createNavigation } from '#web/browser/navigation.js'
 import { createDeferredLoader } from '#web/deferred-loader.js'
@@ -9,7 +9,7 @@ import { ServicesContext } from '#web/hooks/use-services.js'
 import { UnknownLinkPage } from '#web/pages/unknown-link.jsx'
 import { createBrowserSession } from '#web/platform/browser-session.js'
 
-function startApp ({ joinCode }) {
+function startApp (joinCode) {
   const { session, telemetry } = createBrowserSession({ joinCode })
   const deferredLoader = createDeferredLoader({ telemetry })
   const services = { session, telemetry, deferredLoader, navigation: createNavigation() }
@@ -17,5 +17,7 @@ function startApp ({ joinCode }) {
   return <ServicesContext.Provider value={services}><App /></ServicesContext.Provider>
 }
 
-const joinLink = parseJoinLink(window.location.pathname)
-render(joinLink ? startApp(joinLink) : <UnknownLinkPage />, document.getElementById('app'))
+// The path is /j/<code>, and the code may have been typed by hand or end in a sentence's full stop.
+const [, , typedCode = ''] = window.location.pathname.split('/')
+const joinCode = parseJoinCode(decodeURIComponent(typedCode).replace(/[^a-z0-9]/gi, ''))
+render(joinCode ? startApp(joinCode) : <UnknownLinkPage />, document.getElementById('app'))

@@ -128,9 +128,20 @@ for (const joinCode of ['2345678ABC', 'SHORT']) {
     const page = await openGuestPage({ url: `${server.url}/j/${joinCode}` })
     await waitForHeading(page, 'We can’t find this event')
 
-    assert.ok(await page.getByRole('link', { name: 'Support' }).isVisible())
+    assert.equal(await page.getByRole('link', { name: 'Type the code' }).getAttribute('href'), '/')
   })
 }
+
+test('opens Join for a code typed in lower case with a hyphen', async t => {
+  const { server, openGuestPage } = await createEnvironment(t)
+  const event = await server.createEvent()
+  const typedCode = `${event.join_code.slice(0, 5)}-${event.join_code.slice(5)}`.toLowerCase()
+
+  const page = await openGuestPage({ url: `${server.url}/j/${typedCode}` })
+  await page.getByLabel('Your name').waitFor()
+
+  assert.equal(await page.getByRole('heading').textContent(), event.name)
+})
 
 test('restores the same guest and counter after a reload', async t => {
   const { page } = await openLiveEvent(await createEnvironment(t), { photoCount: 3 })
