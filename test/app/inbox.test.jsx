@@ -94,3 +94,13 @@ test('a report opens the reported photo', async () => {
 
   expect(await screen.findByText('02 / 03')).toBeOnTheScreen()
 })
+
+test('a report says when its photo has been deleted', async () => {
+  const { event, photos } = await createAlbum(server, { reveal_mode: 'instant' })
+  await server.request(await server.joinGuest(event), 'POST', `/photos/${photos[1].id}/reports`)
+  await server.deletePhoto(event, photos[1])
+
+  await openInbox(event.host)
+
+  expect(await findButton(/A guest reported a photo\. Picos weekend · photo removed/)).toBeOnTheScreen()
+})

@@ -2,11 +2,12 @@ import assert from 'node:assert/strict'
 import { test } from 'node:test'
 
 import { MINUTE_MS, SECOND_MS } from '#shared/time-format.js'
-import { durationsMs } from '#shared/tokens.js'
 
 import { dragFingers } from './support/album-driver.js'
 import { openDashboard, openRuleSection, pressButton, waitForText } from './support/app-driver.js'
 import { createEnvironment } from './support/environment.js'
+
+const CLOCK_STEP_MS = 50
 
 async function openWithReducedMotion (testContext) {
   const { server, openApp } = await createEnvironment(testContext)
@@ -14,17 +15,25 @@ async function openWithReducedMotion (testContext) {
   return openDashboard({ openApp, event: await server.createEvent(), contextOptions })
 }
 
-/** Resolves to the opacity of the element that holds the sheet and its backdrop. */
+/** Resolves to the opacity of the element that holds the sheet and its backdrop, 0 without one. */
 function getSheetOpacity (app) {
-  return app.locator('[role=dialog]').evaluate(dialog => {
-    let layer = dialog
-    while (!layer.querySelector('[aria-label=Dismiss]')) layer = layer.parentElement
-    return Number(window.getComputedStyle(layer).opacity)
+  return app.evaluate(() => {
+    let layer = document.querySelector('[role=dialog]')
+    while (layer && !layer.querySelector('[aria-label=Dismiss]')) layer = layer.parentElement
+    return layer ? Number(window.getComputedStyle(layer).opacity) : 0
   })
 }
 
-function assertPartlyTransparent (opacity) {
-  assert.ok(opacity > 0 && opacity < 1, `expected an opacity between 0 and 1, got ${opacity}`)
+/** Steps the paused clock until the sheet is partly transparent. */
+async function assertSheetFades (app) {
+  const opacities = []
+  for (let elapsedMs = 0; elapsedMs < SECOND_MS; elapsedMs += CLOCK_STEP_MS) {
+    await app.clock.runFor(CLOCK_STEP_MS)
+    const opacity = await getSheetOpacity(app)
+    if (opacity > 0 && opacity < 1) return
+    opacities.push(opacity)
+  }
+  assert.fail(`expected an opacity between 0 and 1, got ${opacities}`)
 }
 
 // Reloads, because the page keeps references to the timer functions that it loaded with.
@@ -103,19 +112,17 @@ test('with reduced motion a sheet fades in', async t => {
   await pauseClock(app)
 
   await pressButton(app, 'End now')
-  await app.clock.runFor(durationsMs.geometry / 2)
 
-  assertPartlyTransparent(await getSheetOpacity(app))
+  await assertSheetFades(app)
 })
 
 test('with reduced motion a sheet fades out after a press on its backdrop', async t => {
   const app = await openWithReducedMotion(t)
   await pauseClock(app)
   await pressButton(app, 'End now')
-  await app.clock.runFor(SECOND_MS)
+  while (await getSheetOpacity(app) < 1) await app.clock.runFor(CLOCK_STEP_MS)
 
   await app.touchscreen.tap(195, 200)
-  await app.clock.runFor(durationsMs.geometry / 2)
 
-  assertPartlyTransparent(await getSheetOpacity(app))
+  await assertSheetFades(app)
 })

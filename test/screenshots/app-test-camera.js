@@ -5,9 +5,13 @@ import { waitForShutter } from '#test/e2e/support/guest-driver.js'
 import { withButtonPresses } from './support/app-scenarios.js'
 import { withLargeText } from './support/large-text.js'
 
+// The preview renders each test shot in three looks on the CPU, which blocks the page.
+const RENDER_TIMEOUT_MS = 120_000
+
 async function openTestCamera ({ server, openApp }) {
   const { token } = await server.createHost()
   const page = await openApp({ token, path: '/test-camera?look=retro' })
+  page.setDefaultTimeout(RENDER_TIMEOUT_MS)
   await waitForShutter(page)
   return page
 }

@@ -92,5 +92,5 @@ function TestCamera ({ look, lastShot, onChangeLook, onOpenGallery }) {
 }
 
 const styles = StyleSheet.create({
-  pickerButton: { maxWidth: 96, marginRight: spacing.sm, borderWidth: 0, paddingVertical: 0 }
+  pickerButton: { maxWidth: 80, marginRight: spacing.sm, borderWidth: 0, paddingVertical: 0 }
 })

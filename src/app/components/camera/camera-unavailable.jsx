@@ -25,7 +25,7 @@ const CONTENT = {
   },
   camera_failed: {
     title: 'The camera stopped',
-    message: 'Another app may be using it.',
+    message: 'Another app may be using the camera.',
     stepsTitle: 'To get it back',
     steps: ['End any video call', 'Close other camera apps', 'Try again below']
   }

@@ -6,12 +6,12 @@ import { sizes, spacing } from '#shared/tokens.js'
 import { Icon } from './icon.jsx'
 import { Text } from './text.jsx'
 
-export function Badge ({ label, icon, isAccent, style }) {
+export function Badge ({ label, icon, isAccent }) {
   const styles = useStyles()
   const color = isAccent ? 'accentText' : 'textSecondary'
 
   return (
-    <View style={[styles.badge, isAccent && styles.accent, style]}>
+    <View style={[styles.badge, isAccent && styles.accent]}>
       {icon && <Icon name={icon} size={12} color={color} />}
       <Text variant='label' color={color} maxFontSizeMultiplier={1.5}>{label}</Text>
     </View>

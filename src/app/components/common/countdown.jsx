@@ -12,7 +12,7 @@ import { Text } from './text.jsx'
 const GLYPH_WIDTH_RATIO = 7 / 11
 
 /** Owns its timer, so that a tick re-renders nothing else. `clock` defaults to the host's. */
-export function Countdown ({ targetAt, clock, onZero, style }) {
+export function Countdown ({ targetAt, clock, onZero }) {
   const session = useSession()
   const remainingMs = useRemainingTime({ targetAt, clock: clock ?? session.clock })
   const [width, setWidth] = useState(Infinity)
@@ -32,7 +32,6 @@ export function Countdown ({ targetAt, clock, onZero, style }) {
       role='timer'
       aria-label={formatDuration(remainingMs)}
       onLayout={event => setWidth(event.nativeEvent.layout.width)}
-      style={style}
     >
       <Text variant={fitsLarge ? 'numeralLarge' : 'numeral'} allowFontScaling={false}>{text}</Text>
     </View>

@@ -38,7 +38,7 @@ export function Field ({ label, error, hint, style, children }) {
   )
 }
 
-export function TextField ({ label, error, hint, style, inputStyle, onBlur, onFocus, ...props }) {
+export function TextField ({ label, error, hint, style, inputStyle, onFocus, ...props }) {
   const styles = useStyles()
   const colors = useColors()
   const [isFocused, setIsFocused] = useState(false)
@@ -46,11 +46,6 @@ export function TextField ({ label, error, hint, style, inputStyle, onBlur, onFo
   function handleFocus (event) {
     setIsFocused(true)
     onFocus?.(event)
-  }
-
-  function handleBlur (event) {
-    setIsFocused(false)
-    onBlur?.(event)
   }
 
   return (
@@ -61,7 +56,7 @@ export function TextField ({ label, error, hint, style, inputStyle, onBlur, onFo
         placeholderTextColor={colors.textSecondary}
         selectionColor={colors.accent}
         onFocus={handleFocus}
-        onBlur={handleBlur}
+        onBlur={() => setIsFocused(false)}
         style={[styles.input, inputStyle, isFocused && styles.focused, error && styles.invalid]}
         {...props}
       />

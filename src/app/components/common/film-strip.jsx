@@ -31,14 +31,14 @@ function Perforations () {
  * A decorative strip of `frameCount` frames. It shows `photos` (sharp once they have a thumbnail)
  * or whatever `renderFrame(index)` returns; the remaining frames are unexposed.
  */
-export function FilmStrip ({ photos = [], headers, frameCount = 5, renderFrame, style }) {
+export function FilmStrip ({ photos = [], frameCount = 5, renderFrame, style }) {
   const styles = useStyles()
 
   function renderPhoto (index) {
     const photo = photos[index]
     if (!photo) return null
     const path = photo.thumbnail_url ?? photo.blurred_url
-    return <PhotoImage path={path} headers={headers} style={styles.photo} />
+    return <PhotoImage path={path} style={styles.photo} />
   }
 
   return (

@@ -18,13 +18,13 @@ export function FrameHeading ({ title }) {
   )
 }
 
-export function FramedSection ({ title, style, contentStyle, children }) {
+export function FramedSection ({ title, children }) {
   const styles = useStyles()
 
   return (
-    <View style={style}>
+    <View>
       <FrameHeading title={title} />
-      <View style={[styles.content, contentStyle]}>{children}</View>
+      <View style={styles.content}>{children}</View>
     </View>
   )
 }

@@ -31,7 +31,7 @@ function useLoadAttempts (path) {
  * An image from the server. `headers` defaults to the host's session and must keep its identity
  * between renders, because expo-image refetches whenever its source object changes.
  */
-export function PhotoImage ({ path, headers, onError, ...props }) {
+export function PhotoImage ({ path, headers, ...props }) {
   const { serverUrl } = useServices()
   const session = useSession()
   const { attempt, recordFailure } = useLoadAttempts(path)
@@ -41,11 +41,6 @@ export function PhotoImage ({ path, headers, onError, ...props }) {
     [serverUrl, path, requestHeaders]
   )
 
-  function handleError (event) {
-    recordFailure()
-    onError?.(event)
-  }
-
   return (
     <Image
       key={attempt}
@@ -54,7 +49,7 @@ export function PhotoImage ({ path, headers, onError, ...props }) {
       cachePolicy='memory-disk'
       transition={durationsMs.color}
       accessibilityLabel=''
-      onError={handleError}
+      onError={recordFailure}
       {...props}
     />
   )

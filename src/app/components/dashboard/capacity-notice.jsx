@@ -12,6 +12,6 @@ export function CapacityNotice ({ event }) {
   const status = freeCount > 0
     ? `Nearly full: room for ${formatCount(freeCount, 'more guest')}.`
     : 'Full: nobody else can join.'
-  const advice = event.tier < MAX_TIER ? 'Upgrade to let more in.' : 'This is our largest size.'
+  const advice = event.tier < MAX_TIER ? 'Upgrade to let more in.' : 'This is our biggest size.'
   return <Notice icon='account-alert-outline' message={`${status} ${advice}`} />
 }

@@ -17,7 +17,7 @@ function formatRevealRule (event) {
   return event.reveal_mode === 'instant' ? 'Instant' : 'At end'
 }
 
-function Figure ({ label, value }) {
+function Statistic ({ label, value }) {
   return (
     <View accessible role='status' aria-label={`${label}: ${value}`}>
       <Text variant='numeralSmall'>{value}</Text>
@@ -40,12 +40,12 @@ export function StatusPanel ({ event, onCountdownZero }) {
       {targetAt
         ? <Countdown targetAt={targetAt} onZero={onCountdownZero} />
         : <Text variant='headlineLarge' style={styles.ready}>Album ready</Text>}
-      <View style={styles.figures}>
-        <Figure label='Photos' value={formatNumber(event.photo_count)} />
-        <Figure label='Guests' value={`${event.guest_count}/${event.tier}`} />
+      <View style={styles.statistics}>
+        <Statistic label='Photos' value={formatNumber(event.photo_count)} />
+        <Statistic label='Guests' value={`${event.guest_count}/${event.tier}`} />
         {targetAt
-          ? <Figure label='Reveal' value={formatRevealRule(event)} />
-          : <Figure label='Shots' value={event.shots_per_guest} />}
+          ? <Statistic label='Reveal' value={formatRevealRule(event)} />
+          : <Statistic label='Shots' value={event.shots_per_guest} />}
       </View>
     </DisplayPanel>
   )
@@ -55,7 +55,7 @@ const styles = StyleSheet.create({
   state: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   stateLabel: { flex: 1 },
   ready: { paddingVertical: spacing.md },
-  figures: {
+  statistics: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'space-between',

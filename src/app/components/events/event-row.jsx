@@ -1,5 +1,5 @@
 import { memo } from 'react'
-import { StyleSheet, View } from 'react-native'
+import { StyleSheet, useWindowDimensions, View } from 'react-native'
 import { useNavigate } from 'react-router-native'
 
 import { useSession } from '#app/api/session.jsx'
@@ -15,6 +15,9 @@ import { formatDateTime, formatDayMonth, formatDuration, MINUTE_MS } from '#shar
 import { spacing } from '#shared/tokens.js'
 
 import { getNextTransitionTime, STATE_LABELS } from './event-state.js'
+
+// Above this text scale the badge would leave no room for a long word of the name.
+const MAX_INLINE_BADGE_SCALE = 1.3
 
 function RemainingTime ({ targetAt }) {
   const { clock } = useSession()
@@ -33,12 +36,13 @@ function Schedule ({ event }) {
 export const EventRow = memo(function EventRow ({ event }) {
   const navigate = useNavigate()
   const isLive = event.state === 'live'
+  const isBadgeInline = useWindowDimensions().fontScale <= MAX_INLINE_BADGE_SCALE
 
   return (
     <Touchable onPress={() => navigate(buildEventPath({ eventId: event.id }))} style={styles.row}>
       <FilmStrip photos={event.cover_photos} style={styles.strip} />
-      <View style={styles.heading}>
-        <Text variant='title' numberOfLines={2} style={styles.name}>{event.name}</Text>
+      <View style={isBadgeInline ? styles.inlineHeading : styles.stackedHeading}>
+        <Text variant='title' numberOfLines={2} style={isBadgeInline && styles.name}>{event.name}</Text>
         <Badge label={STATE_LABELS[event.state]} icon={isLive ? 'circle-medium' : undefined} isAccent={isLive} />
       </View>
       <View style={styles.details}>
@@ -66,7 +70,8 @@ export function EventListSkeleton () {
 const styles = StyleSheet.create({
   row: { gap: spacing.xs, paddingBottom: spacing.xl },
   strip: { marginBottom: spacing.xs },
-  heading: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.md },
+  stackedHeading: { alignItems: 'flex-start', gap: spacing.xs },
+  inlineHeading: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.md },
   name: { flex: 1, minWidth: 0 },
   details: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: spacing.md }
 })

@@ -1,9 +1,5 @@
-import { StyleSheet } from 'react-native'
-
-import { Notice } from '#app/components/common/notice.jsx'
-import { ReconnectingBanner } from '#app/components/layout/reconnecting-banner.jsx'
+import { Banner, ReconnectingBanner } from '#app/components/layout/banner.jsx'
 import { getErrorMessage } from '#shared/messages.js'
-import { spacing } from '#shared/tokens.js'
 
 // Shots upload only while the app runs.
 function getReconnectingMessage ({ pendingCount, screen, shotsLeft }) {
@@ -14,11 +10,7 @@ function getReconnectingMessage ({ pendingCount, screen, shotsLeft }) {
 /** Warns of shots that are only in memory, or else of a lost connection. */
 export function GuestBanner ({ snapshot }) {
   if (snapshot.hasUnsavedShots) {
-    return <Notice icon='harddisk-remove' message={getErrorMessage('storage_full')} style={styles.notice} />
+    return <Banner icon='harddisk-remove' message={getErrorMessage('storage_full')} />
   }
   return snapshot.isReconnecting && <ReconnectingBanner message={getReconnectingMessage(snapshot)} />
 }
-
-const styles = StyleSheet.create({
-  notice: { paddingHorizontal: spacing.page, paddingVertical: spacing.sm }
-})

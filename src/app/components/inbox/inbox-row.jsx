@@ -12,8 +12,8 @@ import { sizes, spacing } from '#shared/tokens.js'
 
 const COVER_SIZE = { width: 54, height: 72 }
 
-// The count stays on one line with its noun.
-const joinDetail = (eventName, count) => `${eventName} · ${count.replace(' ', '\u00a0')}`
+// The two words of `fact` stay on one line.
+const joinDetail = (eventName, fact) => `${eventName} · ${fact.replace(' ', '\u00a0')}`
 
 const KINDS = {
   album_ready: {
@@ -30,7 +30,8 @@ const KINDS = {
   photo_reported: {
     title: 'A guest reported a photo',
     icon: 'flag-outline',
-    getDetail: item => item.event_name
+    // The cover of a report is the reported photo, for as long as that is in the album.
+    getDetail: item => (item.cover_photo ? item.event_name : joinDetail(item.event_name, 'photo removed'))
   }
 }
 

@@ -11,6 +11,9 @@ const LEADING_BUTTONS = {
   close: { icon: 'close', label: 'Close' }
 }
 
+// The bar is one line high, so its text scales less than the page's.
+const TEXT_PROPS = { maxFontSizeMultiplier: 1.3 }
+
 /**
  * Without a `title` it shows the wordmark. `leading` is 'back', 'close' or 'none'. `caption` is
  * text at the right edge, and children are the actions after it.
@@ -25,9 +28,9 @@ export function Header ({ title, leading = 'back', onBack, fallbackPath, caption
       <View style={styles.title}>
         {title === undefined
           ? <Wordmark />
-          : <Text role='heading' variant='title' numberOfLines={1} maxFontSizeMultiplier={1.5}>{title}</Text>}
+          : <Text role='heading' variant='title' numberOfLines={1} {...TEXT_PROPS}>{title}</Text>}
       </View>
-      {caption && <Text variant='secondary' maxFontSizeMultiplier={1.3} style={styles.caption}>{caption}</Text>}
+      {caption && <Text variant='secondary' align='right' {...TEXT_PROPS} style={styles.caption}>{caption}</Text>}
       {children}
     </View>
   )
@@ -37,5 +40,5 @@ const styles = StyleSheet.create({
   header: { minHeight: 54, flexDirection: 'row', alignItems: 'center', paddingHorizontal: spacing.sm },
   withoutLeading: { paddingLeft: spacing.page },
   title: { flex: 1, paddingRight: spacing.sm },
-  caption: { paddingRight: spacing.md }
+  caption: { maxWidth: '42%', paddingRight: spacing.md }
 })

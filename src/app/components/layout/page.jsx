@@ -8,7 +8,7 @@ import { useIsScreenActive } from '#app/hooks/use-screen.js'
 import { createThemedStyles, ThemeRegion } from '#app/styles/theme.jsx'
 import { sizes, spacing } from '#shared/tokens.js'
 
-import { HostConnectionBanner } from './reconnecting-banner.jsx'
+import { HostConnectionBanner } from './banner.jsx'
 
 /**
  * A screen inside the safe area: header, banner, body, then a footer that rides on the keyboard, or
@@ -56,7 +56,12 @@ function PageLayout ({
         <KeyboardStickyView offset={{ opened: footerInset - spacing.md }}>
           <View
             onLayout={event => setFooterHeight(event.nativeEvent.layout.height)}
-            style={[styles.footer, hasFooterDivider && styles.footerDivider, { paddingBottom: footerInset }]}
+            style={[
+              styles.footer,
+              !isDark && styles.opaque,
+              hasFooterDivider && styles.footerDivider,
+              { paddingBottom: footerInset }
+            ]}
           >
             {footer}
           </View>
@@ -71,11 +76,8 @@ const useStyles = createThemedStyles(colors => ({
   page: { flex: 1, backgroundColor: colors.background },
   body: { flex: 1 },
   content: { flexGrow: 1, gap: spacing.lg, paddingHorizontal: spacing.page, paddingTop: spacing.sm },
-  footer: {
-    gap: spacing.sm,
-    paddingHorizontal: spacing.page,
-    paddingTop: spacing.md,
-    backgroundColor: colors.background
-  },
+  footer: { gap: spacing.sm, paddingHorizontal: spacing.page, paddingTop: spacing.md },
+  // The keyboard lifts the footer over the body. A dark page has no field, and shows its gradient.
+  opaque: { backgroundColor: colors.background },
   footerDivider: { borderTopWidth: sizes.border, borderColor: colors.divider }
 }))

@@ -4,8 +4,13 @@ import { useIsReconnecting } from '#app/api/stream.jsx'
 import { Notice } from '#app/components/common/notice.jsx'
 import { spacing } from '#shared/tokens.js'
 
+/** A notice that spans the page, below its header. */
+export function Banner (props) {
+  return <Notice style={styles.banner} {...props} />
+}
+
 export function ReconnectingBanner ({ message = 'Reconnecting… showing what we last saw' }) {
-  return <Notice icon='wifi-off' message={message} style={styles.banner} />
+  return <Banner icon='wifi-off' message={message} />
 }
 
 export function HostConnectionBanner () {
