@@ -23,6 +23,7 @@ module.exports = {
     '/node_modules/react-native-reanimated/plugin/',
     '/node_modules/@react-native/babel-preset/'
   ],
-  testTimeout: 60000,
+  testTimeout: 120_000,
+  // Each worker also runs a server process, with up to 7 PostgreSQL connections.
   maxWorkers: 2
 }

@@ -1,5 +1,5 @@
 import { expect, test } from '@jest/globals'
-import { AlphaType, ColorType, ImageFormat, Skia } from '@shopify/react-native-skia'
+import { AlphaType, ClipOp, ColorType, ImageFormat, Skia } from '@shopify/react-native-skia'
 import { Buffer } from 'node:buffer'
 
 import { createLookRenderer } from '#app/looks/look-renderer.js'
@@ -22,6 +22,13 @@ function createFrame ({ width = 120, height = 160, stripeColors = ['gray'], exif
   const jpeg = Buffer.from(surface.makeImageSnapshot().encodeToBytes(ImageFormat.JPEG, 100))
   const exif = exifOrientation ? createExifSegment(exifOrientation) : Buffer.alloc(0)
   return { base64: Buffer.concat([jpeg.subarray(0, 2), exif, jpeg.subarray(2)]).toString('base64') }
+}
+
+// CanvasKit runs the shader on the CPU, so a test of a large size draws only one corner.
+function createClippedSurface (width, height) {
+  const surface = createSurface(width, height)
+  surface.getCanvas().clipRect({ x: 0, y: 0, width: 32, height: 32 }, ClipOp.Intersect, false)
+  return surface
 }
 
 // An APP1 segment whose only tag is Orientation (0x0112).
@@ -85,9 +92,12 @@ test('the grain differs from shot to shot', async () => {
 })
 
 test('reduces a large frame to 2048 px on its long edge', async () => {
-  const photo = await renderAndDecode({ frame: createFrame({ width: 1800, height: 2400 }) })
+  const renderer = createLookRenderer({ createSurface: createClippedSurface })
+  const frame = createFrame({ width: 1800, height: 2400 })
 
-  expect(photo.size).toEqual({ width: 1536, height: 2048 })
+  const { base64 } = await renderer.renderPhoto({ frame, look: 'normal' })
+
+  expect(decodeImage(base64).size).toEqual({ width: 1536, height: 2048 })
 })
 
 test('crops a small 16:9 frame to 4:3 without upscaling', async () => {
@@ -96,7 +106,7 @@ test('crops a small 16:9 frame to 4:3 without upscaling', async () => {
   expect(photo.size).toEqual({ width: 240, height: 180 })
 })
 
-test('leaves out what a 16:9 preview stream did not show', async () => {
+test('crops what a 16:9 preview stream did not show', async () => {
   const stripeColors = ['blue', 'red', 'red', 'red', 'red', 'red', 'red', 'blue']
   const frame = { ...createFrame({ width: 240, height: 320, stripeColors }), previewEdgeRatio: 16 / 9 }
 

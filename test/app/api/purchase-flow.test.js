@@ -114,7 +114,7 @@ test.each([25, 75])('does not charge for tier %i when another phone has raised t
   expect(billing.getChargeCount()).toBe(0)
 })
 
-test('an earlier charge for another event raises that event and does not replace this purchase', async () => {
+test('applies an earlier charge to its own event, and still charges for this one', async () => {
   const { event, purchase, purchaseWithoutReceipt } = await setUpFlow()
   const otherEvent = await server.createEvent({ host: event.host })
   await purchaseWithoutReceipt()

@@ -36,5 +36,6 @@ module.exports = class AppEnvironment extends ReactNativeEnvironment {
     for (const { timer, delayMs } of this.timeouts) {
       if (delayMs >= minDelayMs) clearTimeout(timer)
     }
+    this.timeouts = this.timeouts.filter(({ delayMs }) => delayMs < minDelayMs)
   }
 }

@@ -14,21 +14,23 @@ function subscribe (type, listener) {
   return { remove: () => listeners[type].delete(listener) }
 }
 
-const emit = (type, value) => act(async () => listeners[type].forEach(listener => listener(value)))
+function emitEvent (type, value) {
+  return act(async () => listeners[type].forEach(listener => listener(value)))
+}
 
 export const phone = {
   /** @param {'active' | 'background'} state */
   setAppState (state) {
     AppState.currentState = state
-    return emit('appState', state)
+    return emitEvent('appState', state)
   },
 
   setOnline (isConnected) {
     network.setReachable(isConnected)
-    return emit('netInfo', { isConnected, isInternetReachable: isConnected })
+    return emitEvent('netInfo', { isConnected, isInternetReachable: isConnected })
   },
 
-  openUrl: url => emit('url', { url }),
+  openUrl: url => emitEvent('url', { url }),
 
   /** Call before rendering, in a test that presses the back button. */
   runAndroid () {

@@ -8,7 +8,8 @@ import { network } from './network.js'
 import { phone } from './phone.js'
 
 setUpTests()
-configure({ asyncUtilTimeout: 15000 })
+// Only a failing test waits this long. It leaves room for the app's real retries on a loaded machine.
+configure({ asyncUtilTimeout: 30_000 })
 
 beforeEach(async () => {
   // The real server updates the screen at any moment, which no act() scope can enclose.
