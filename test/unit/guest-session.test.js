@@ -89,6 +89,15 @@ test('ignores an invitation that was requested before the join', async () => {
   assert.equal(session.getSnapshot().screen, 'camera')
 })
 
+test('sends no second invitation request while the first is in flight', async () => {
+  const { clock, network, session } = await createGuestFixture({ outcome: 'unanswered' })
+
+  session.wake()
+  await clock.advance()
+
+  assert.equal(network.requests.length, 1)
+})
+
 test('recovers a roll with its used shots', async () => {
   const { server, session } = await createGuestFixture({ isJoined: false })
   server.uploads = ['a', 'b', 'c', 'd', 'e'].map(clientId => ({ query: { client_id: clientId } }))
@@ -137,6 +146,16 @@ test('opens Join at starts_at on the server clock', async () => {
   await clock.advance(1)
 
   assert.equal(getSnapshot().screen, 'join')
+})
+
+test('ignores the server_time of a response that is read after a suspension', async () => {
+  const { clock, network, session, announceChange } = await createGuestFixture()
+  network.setOutcome('readAfterSuspension')
+  await announceChange()
+
+  await clock.advance(HOUR_MS)
+
+  assert.equal(session.now(), clock.now())
 })
 
 test('closes the camera at ends_at with no network', async () => {

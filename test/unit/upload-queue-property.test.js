@@ -48,7 +48,7 @@ async function runScenario (steps, outcomes) {
     shoot: step => pressShutter(step.tabIndex),
     shootInBothTabs: () => Promise.all([pressShutter(0), pressShutter(1)]),
     reload: step => reloadTab(step.tabIndex),
-    wake: step => tabs[step.tabIndex].session.wake(),
+    wake (step) { tabs[step.tabIndex].session.wake() },
     invalidate: () => server.sendStreamEvent('invalidate'),
     wait: step => clock.advance(step.durationMs),
     // Closes the tab at an arbitrary point between a press of the shutter and the upload's end.

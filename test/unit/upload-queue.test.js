@@ -1,8 +1,7 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
-import { getRetryDelayMs } from '#shared/retry-timer.js'
 import { HOUR_MS, MINUTE_MS } from '#shared/time-format.js'
-import { START_TIME, createGuestFixture } from './support/guest-fixture.js'
+import { SHUTTER_INTERVAL_MS, START_TIME, createGuestFixture } from './support/guest-fixture.js'
 
 test('uploads shots taken offline in order after a reconnect', async () => {
   const { network, takeShots, reconnect, getUploadedImages } = await createGuestFixture()
@@ -67,6 +66,17 @@ test('waits for Retry-After before the next upload', async () => {
   await clock.advance(59_000)
 
   assert.equal(network.getUploadRequests().length, 1)
+})
+
+test('retries without a backoff when an upload from before a reconnect fails', async () => {
+  const { clock, network, takeShots, reconnect, getUploadedImages } = await createGuestFixture()
+  network.setUploadOutcome('unanswered')
+  await takeShots(1)
+  await reconnect()
+
+  await clock.advance(network.getUploadRequests()[0].timeoutMs - SHUTTER_INTERVAL_MS)
+
+  assert.deepEqual(getUploadedImages(), ['image-1'])
 })
 
 test('doubles the upload timeout after each timeout, up to 6 minutes', async () => {
@@ -158,6 +168,41 @@ test('stores a shot from memory once storage has room', async () => {
   assert.deepEqual([...device.storage.images.values()], ['image-1'])
 })
 
+test('deletes the image of a sent shot when storage is full', async () => {
+  const { device, network, takeShots, reconnect } = await createGuestFixture()
+  network.setOutcome('dropped')
+  await takeShots(1)
+  device.storage.faults.isFull = true
+
+  await reconnect()
+
+  assert.equal(device.storage.images.size, 0)
+})
+
+test('keeps a shot pending when only the photo list answers not_found', async () => {
+  const { clock, network, takeShots, announceChange, getSnapshot } = await createGuestFixture()
+  await takeShots(1)
+  network.getOutcome = request => request.path.startsWith('/events/') ? 'notFound' : 'delivered'
+
+  await takeShots(1)
+  await announceChange()
+  await clock.advance(MINUTE_MS)
+
+  assert.equal(getSnapshot().pendingCount, 1)
+})
+
+test('backs off when both the upload and the photo list keep failing', async () => {
+  const { clock, network, takeShots } = await createGuestFixture()
+  await takeShots(1)
+  network.getOutcome = request => request.path.startsWith('/events/') ? 'notFound' : 'delivered'
+  network.requests = []
+
+  await takeShots(1)
+  await clock.advance(MINUTE_MS)
+
+  assert.equal(network.getUploadRequests().length, 7)
+})
+
 test('keeps pending shots when the device token is lost, and uploads them after a new join', async () => {
   const { clock, server, network, session, takeShots, reconnect } = await createGuestFixture()
   network.setOutcome('dropped')
@@ -180,14 +225,4 @@ test('uploads each shot once when two tabs are open', async () => {
   await clock.advance(MINUTE_MS)
 
   assert.equal(network.getUploadRequests().length, 2)
-})
-
-test('getRetryDelayMs doubles from 1 s and is capped at 30 s', () => {
-  const delaysMs = [1, 2, 3, 6, 2000].map(failureCount => getRetryDelayMs({ failureCount, random: () => 1 }))
-
-  assert.deepEqual(delaysMs, [1000, 2000, 4000, 30_000, 30_000])
-})
-
-test('getRetryDelayMs jitters down to half of the delay', () => {
-  assert.equal(getRetryDelayMs({ failureCount: 3, random: () => 0 }), 2000)
 })

@@ -3,7 +3,7 @@
 
 import { createCodedError } from '../coded-error.js'
 
-const REQUEST_TIMEOUT_MS = 20_000
+export const REQUEST_TIMEOUT_MS = 20_000
 
 function buildQuery (parameters) {
   return Object.entries(parameters)

@@ -2,6 +2,7 @@
 
 import { createRetryTimer } from '../retry-timer.js'
 import { createStore } from '../store.js'
+import { REQUEST_TIMEOUT_MS } from './api.js'
 import { getAlbumAccess } from './screen.js'
 
 const CACHE_KEY = 'invitation'
@@ -18,6 +19,7 @@ export function createInvitationStore ({ api, storage, serverClock, clock, rando
   })
   const retryTimer = createRetryTimer({ clock, random })
   let latestRefresh = null
+  let refreshPromise = null
   let isInvalidated = false
   let isStarted = false
 
@@ -35,31 +37,49 @@ export function createInvitationStore ({ api, storage, serverClock, clock, rando
     return { photos, acceptedClientIds }
   }
 
+  // Only this request can end the guest's access, which refuses every pending shot. The photo list
+  // also answers 404 to a device that has merely lost its token.
+  async function fetchInvitation () {
+    try {
+      return { invitation: await api.getInvitation() }
+    } catch (error) {
+      if (!ACCESS_ERROR_CODES.includes(error.code)) throw error
+      return { accessError: error.code }
+    }
+  }
+
   async function fetchInvitationAndRoll (isCurrent) {
-    const invitation = await api.getInvitation()
+    const requestTime = clock.now()
+    const { invitation, accessError } = await fetchInvitation()
     if (!isCurrent()) return
-    serverClock.synchronize(invitation.server_time)
+    if (accessError) return updateAndCache({ accessError, roll: EMPTY_ROLL, hasFailed: false })
+
+    // A response that outlived its timeout waited in a suspended page, so its server_time is stale.
+    if (clock.now() - requestTime <= REQUEST_TIMEOUT_MS) serverClock.synchronize(invitation.server_time)
     const fetchCount = store.getSnapshot().fetchCount + 1
-    updateAndCache({ invitation, accessError: null, hasFailed: false, fetchCount })
+    updateAndCache({ invitation, accessError: null, fetchCount })
 
     const roll = await fetchRoll(invitation)
     if (!isCurrent()) return
-    updateAndCache({ roll })
+    updateAndCache({ roll, hasFailed: false })
     retryTimer.reset()
   }
 
   function handleFailure (error) {
-    if (ACCESS_ERROR_CODES.includes(error.code)) {
-      updateAndCache({ accessError: error.code, roll: EMPTY_ROLL, hasFailed: false })
-    } else {
-      store.update({ hasFailed: true })
-      retryTimer.schedule(invalidate, error)
-    }
+    store.update({ hasFailed: true })
+    retryTimer.schedule(invalidate, error)
   }
 
   // Supersedes a refresh in flight, whose response may be stale or may never come. Never rejects.
+  // The first request is not superseded: its late response would replace the browser's device token.
   async function refresh () {
     if (!isStarted) return
+    const isFirstRequestInFlight = latestRefresh !== null && !store.getSnapshot().invitation
+    if (!isFirstRequestInFlight) refreshPromise = runRefresh()
+    await refreshPromise
+  }
+
+  async function runRefresh () {
     const thisRefresh = {}
     const isCurrent = () => latestRefresh === thisRefresh
     latestRefresh = thisRefresh

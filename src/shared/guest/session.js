@@ -123,12 +123,13 @@ export function createGuestSession ({
     await invitations.refresh()
   }
 
+  // Resolves when the invitation has been refetched, or that has failed.
   function wake () {
     publish()
     scheduleTransition()
-    invitations.refresh()
     uploadQueue.retryNow()
     reconnectStream()
+    return invitations.refresh()
   }
 
   async function attachGuest (request) {

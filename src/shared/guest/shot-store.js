@@ -41,11 +41,18 @@ export function createShotStore ({ storage, tabs }) {
     }
   }
 
+  // Full storage rejects even the record, until deleting the image has made room for it.
+  async function saveSentShot (shot) {
+    const isWritten = await storage.writeShot(shot).then(() => true, () => false)
+    await storage.deleteImage(shot.clientId)
+    if (!isWritten) await storage.writeShot(shot)
+  }
+
   async function saveStatus (shot) {
     if (unsavedIds.has(shot.clientId)) return
     try {
-      await storage.writeShot(shot)
-      if (shot.status === 'sent') await storage.deleteImage(shot.clientId)
+      if (shot.status === 'sent') await saveSentShot(shot)
+      else await storage.writeShot(shot)
       tabs.notifyChange()
     } catch {
       // The stored record stays pending, and the server gives the same answer after a reload.

@@ -19,6 +19,7 @@ export function createUploadQueue ({ api, shotStore, invitations, tabs, serverCl
   let isStarted = false
   let isDraining = false
   let isDrainRequested = false
+  let isRetryRequested = false
 
   // Applies what the invitation already says, which saves repeating an upload whose response was lost.
   async function settleShotsFromInvitation () {
@@ -104,9 +105,11 @@ export function createUploadQueue ({ api, shotStore, invitations, tabs, serverCl
     if (isDraining || !isStarted) return
     isDraining = true
     isDrainRequested = false
+    isRetryRequested = false
     await uploadPendingShots()
     isDraining = false
-    if (isDrainRequested) drainUnlessBackingOff()
+    if (isRetryRequested) drain()
+    else if (isDrainRequested) drainUnlessBackingOff()
   }
 
   function drainUnlessBackingOff () {
@@ -118,8 +121,9 @@ export function createUploadQueue ({ api, shotStore, invitations, tabs, serverCl
     getSnapshot: store.getSnapshot,
     drain: drainUnlessBackingOff,
 
-    // Skips the current backoff, because the network has probably changed.
+    // Skips the backoff, also that of an upload still in flight: the network has probably changed.
     retryNow () {
+      isRetryRequested = true
       failureCountsById.clear()
       retryTimer.reset()
       drain()

@@ -4,7 +4,7 @@
 import { createGuestSession } from '#shared/guest/session.js'
 import { JOIN_CODE } from './fake-server.js'
 
-const never = () => new Promise(() => {})
+const waitForever = () => new Promise(() => {})
 
 function createMemoryStorage () {
   const values = new Map()
@@ -42,23 +42,24 @@ export function createFakeDevice ({ network, clock, clockErrorMs = 0 }) {
     let releaseLocks
     const closed = new Promise(resolve => { releaseLocks = resolve })
 
-    const whileOpen = method => async (...parameters) => {
-      if (isClosed) return never()
+    const guardMethod = method => async (...parameters) => {
+      if (isClosed) return waitForever()
       const result = await method(...parameters)
-      return isClosed ? never() : result
+      return isClosed ? waitForever() : result
     }
 
     function runExclusive (name, task) {
-      const result = lockQueues[name].then(whileOpen(task))
+      const result = lockQueues[name].then(guardMethod(task))
       lockQueues[name] = lockQueues[name].then(() => Promise.race([result.catch(() => {}), closed]))
       return result
     }
 
-    const storageEntries = Object.entries(storage.methods).map(([name, method]) => [name, whileOpen(method)])
+    const storageEntries = Object.entries(storage.methods)
+      .map(([name, method]) => [name, guardMethod(method)])
     const session = createGuestSession({
       joinCode: JOIN_CODE,
       storage: Object.fromEntries(storageEntries),
-      transport: { request: whileOpen(network.request) },
+      transport: { request: guardMethod(network.request) },
       openStream: network.openStream,
       createId: () => `shot-${++idCount}`,
       telemetry: { report: name => telemetryNames.push(name) },

@@ -1,4 +1,6 @@
-// The link between a device and the fake server. `getOutcome(request)` names each request's fate.
+// The link between a device and the fake server. `getOutcome(request)` names the outcome of each request.
+
+import { HOUR_MS } from '#shared/time-format.js'
 
 export function createFakeNetwork ({ server, clock }) {
   const sleep = delayMs => new Promise(resolve => clock.setTimeout(resolve, delayMs))
@@ -9,6 +11,7 @@ export function createFakeNetwork ({ server, clock }) {
     captivePortal: async () => ({ status: 200, body: null }),
     proxyError: async () => ({ status: 413, body: null }),
     serverError: async () => ({ status: 503, body: { error: { code: 'storage_unavailable' } } }),
+    notFound: async () => ({ status: 404, body: { error: { code: 'not_found' } } }),
     rateLimited: async () => ({
       status: 429,
       body: { error: { code: 'rate_limited' } },
@@ -22,6 +25,11 @@ export function createFakeNetwork ({ server, clock }) {
     async responseDelayed (request) {
       const response = server.handleRequest(request)
       await sleep(5000)
+      return response
+    },
+    async readAfterSuspension (request) {
+      const response = server.handleRequest(request)
+      await sleep(HOUR_MS)
       return response
     },
     async unanswered (request) {
