@@ -6,6 +6,7 @@ import { describe, test } from 'node:test'
 import { ABANDONED_UPLOAD_AGE_MS, COMMIT_TIMEOUT_MS, sweepAbandonedUploads } from '#src/photos/upload-sweep.js'
 import { assertError } from '#test/support/assertions.js'
 import { startDatabaseProxy } from '#test/support/database-proxy.js'
+import { holdLock } from '#test/support/locks.js'
 import { startPartialUpload } from '#test/support/partial-upload.js'
 import { shareTestServer, startServerForTest } from '#test/support/test-server.js'
 import { waitUntil } from '#test/support/wait-until.js'
@@ -29,14 +30,8 @@ async function sweepAsIfAbandoned (event) {
 }
 
 /** Stops uploads between their file writes and their commit. Resolves to the function that unlocks. */
-async function lockGuestRow (guest) {
-  const client = await server.database.connect()
-  await client.query('BEGIN')
-  await client.query('SELECT FROM guests WHERE id = $1 FOR UPDATE', [guest.id])
-  return async () => {
-    await client.query('ROLLBACK')
-    client.release()
-  }
+function lockGuestRow (guest) {
+  return holdLock(server, 'SELECT FROM guests WHERE id = $1 FOR UPDATE', [guest.id])
 }
 
 async function spawnBehindProxy (t) {

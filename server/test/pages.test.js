@@ -42,6 +42,12 @@ test('a chat app gets the event name and an absolute image address that is no gu
   assert.equal(getOpenGraphValue(body, 'image'), `${server.url}/link-preview.jpg`)
 })
 
+test('the link preview of an ended event does not invite anyone to shoot', async () => {
+  const event = await server.endEvent(await server.createEvent())
+  const { body } = await getPage(`/j/${event.join_code}`)
+  assert.match(getOpenGraphValue(body, 'description'), /^This event has ended/)
+})
+
 test('fetching the join link creates no guest and sets no cookie', async () => {
   const event = await server.createEvent()
   const { headers } = await getPage(`/j/${event.join_code}`)

@@ -1,6 +1,6 @@
 import { createPayloadTooLargeError } from '#src/errors.js'
 
-export const MAX_BODY_BYTES = 10 * 1024 * 1024
+const MAX_BODY_BYTES = 10 * 1024 * 1024
 
 function assertWithinLimit (byteCount) {
   if (byteCount > MAX_BODY_BYTES) {

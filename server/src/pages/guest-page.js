@@ -8,13 +8,23 @@ import express, { Router } from 'express'
 import { ApiError } from '#src/errors.js'
 import { getJoinUrl, normalizeJoinCode } from '#src/events/join-code.js'
 import { findEventByJoinCode } from '#src/events/queries.js'
+import { resolveEventState } from '#src/events/state.js'
 import { html } from '#src/html.js'
 
 const HEAD_MARKER = '<!--head-->'
 const UNKNOWN_EVENT_HEAD = html`<title>Unspool</title>`
 
-function renderEventHead ({ config, event }) {
-  const description = `You’re invited to shoot. ${event.shots_per_guest} shots each, no app needed.`
+function describeEvent (event, now) {
+  if (['draft', 'live'].includes(resolveEventState(event, now))) {
+    return `You’re invited to shoot. ${event.shots_per_guest} shots each, no app needed.`
+  }
+  return event.visibility === 'guests'
+    ? 'This event has ended. Open the link on the phone you shot with to find the album.'
+    : 'This event has ended.'
+}
+
+function renderEventHead ({ config, event, now }) {
+  const description = describeEvent(event, now)
   return html`<title>${event.name}</title>
     <meta name="description" content="${description}">
     <meta property="og:type" content="website">
@@ -38,7 +48,7 @@ function readTemplate (directory) {
   })
 }
 
-export function createGuestPageRouter ({ config, database }) {
+export function createGuestPageRouter ({ config, database, clock }) {
   const router = Router()
   const directory = config.guestPageDirectory
 
@@ -51,7 +61,7 @@ export function createGuestPageRouter ({ config, database }) {
   router.get('/j/:joinCode', async (request, response) => {
     const event = await findEventByJoinCode(database, request.params.joinCode)
     const template = await readTemplate(directory)
-    const head = event ? renderEventHead({ config, event }) : UNKNOWN_EVENT_HEAD
+    const head = event ? renderEventHead({ config, event, now: clock.now() }) : UNKNOWN_EVENT_HEAD
     response
       .status(event ? 200 : 404)
       .set({ 'Cache-Control': 'private, no-cache', 'X-Robots-Tag': 'noindex' })

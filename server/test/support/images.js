@@ -2,7 +2,7 @@ import sharp from 'sharp'
 
 import { readSamplePhoto } from '#dev/sample-photos.js'
 
-export const LOCATION_XMP = '<x:xmpmeta xmlns:x="adobe:ns:meta/"><!-- 12 Secret Street --></x:xmpmeta>'
+const LOCATION_XMP = '<x:xmpmeta xmlns:x="adobe:ns:meta/"><!-- 12 Secret Street --></x:xmpmeta>'
 
 /** A 451 × 300 photograph as a phone writes it: with a location, a device name, XMP and a profile. */
 export async function createPhoneJpeg ({ orientation = 1, progressive = false } = {}) {
