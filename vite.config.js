@@ -15,6 +15,8 @@ export default defineConfig({
     // Safari 15.4 is the first with <dialog>, Web Locks and dynamic viewport units.
     target: ['safari15.4', 'chrome108', 'firefox110'],
     assetsInlineLimit: 0,
-    modulePreload: { polyfill: false }
+    modulePreload: { polyfill: false },
+    // Subsetting the fonts is most of the build, which Rolldown would report on a slow machine.
+    rolldownOptions: { checks: { pluginTimings: false } }
   }
 })

@@ -34,7 +34,7 @@ export function App () {
 
   useEffect(() => {
     if (!eventName) return
-    document.title = `${eventName} · Unspool`
+    document.title = eventName
     deferredLoader.load()
   }, [deferredLoader, eventName])
 

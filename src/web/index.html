@@ -3,6 +3,7 @@
   <head>
     <meta charset="utf-8">
     <meta name="viewport" content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content">
+    <meta name="color-scheme" content="only light">
     <meta name="robots" content="noindex">
     <meta name="format-detection" content="telephone=no">
     <!--head-->

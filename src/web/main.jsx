@@ -17,6 +17,9 @@ function startApp (joinCode) {
   return <ServicesContext.Provider value={services}><App /></ServicesContext.Provider>
 }
 
+// iOS applies :active, the pressed state of every control, only if the page listens for touches.
+document.addEventListener('touchstart', () => {}, { passive: true })
+
 // The path is /j/<code>, and the code may have been typed by hand or end in a sentence's full stop.
 const [, , typedCode = ''] = window.location.pathname.split('/')
 const joinCode = parseJoinCode(decodeURIComponent(typedCode).replace(/[^a-z0-9]/gi, ''))

@@ -2,27 +2,10 @@ import assert from 'node:assert/strict'
 import { test } from 'node:test'
 import sharp from 'sharp'
 
-import {
-  getShotsLeft, getShutter, openRoll, takeShot, waitForAllSent, waitForHeading, waitForShotsLeft,
-  waitForShutter
-} from './support/guest-driver.js'
-import { openGuestCamera } from './support/guest-fixture.js'
+import { getShotsLeft, getShutter, waitForHeading, waitForShutter } from './support/guest-driver.js'
+import { openScriptedCamera, takeAndRevealShot, waitForCameraRestart } from './support/guest-fixture.js'
 import { getMeanColor } from './support/pixels.js'
-import { installScriptedCamera, setPageHidden } from './support/scripted-camera.js'
-
-const openScriptedCamera = testContext => openGuestCamera(testContext, { initScript: installScriptedCamera })
-
-async function waitForRestart (page) {
-  await page.waitForFunction(() => window.scriptedCamera.tracks.length === 2)
-  await waitForShutter(page)
-}
-
-async function takeAndRevealShot ({ page, revealOriginals }) {
-  await takeShot(page)
-  await waitForAllSent(page)
-  const [photo] = await revealOriginals()
-  return photo
-}
+import { setPageHidden } from './support/scripted-camera.js'
 
 // The scripted camera films a red wall.
 async function assertNextShotShowsScene (fixture) {
@@ -43,7 +26,7 @@ test('restarts a camera whose track ended while the phone was locked', async t =
   await setPageHidden(page, true)
   await page.evaluate(() => window.scriptedCamera.end())
   await setPageHidden(page, false)
-  await waitForRestart(page)
+  await waitForCameraRestart(page)
 
   await assertNextShotShowsScene(fixture)
 })
@@ -53,10 +36,15 @@ for (const fault of ['freeze', 'mute']) {
     const fixture = await openScriptedCamera(t)
     const { page } = fixture
 
-    await page.evaluate(name => window.scriptedCamera[name](), fault)
-    await page.getByRole('button', { name: 'Take photo', disabled: true }).waitFor()
-    await waitForRestart(page)
+    // The shutter is disabled only until the restart, which polling from outside the page could miss.
+    const disabledState = await getShutter(page).evaluate((shutter, faultName) => new Promise(resolve => {
+      const observer = new window.MutationObserver(() => resolve(shutter.ariaDisabled))
+      observer.observe(shutter, { attributeFilter: ['aria-disabled'] })
+      window.scriptedCamera[faultName]()
+    }), fault)
+    await waitForCameraRestart(page)
 
+    assert.equal(disabledState, 'true')
     await assertNextShotShowsScene(fixture)
   })
 }
@@ -73,7 +61,7 @@ test('spends no shot on a black frame from a track that reports itself live', as
 
   await getShutter(page).click()
   await page.getByText('no shot was used').waitFor()
-  await waitForRestart(page)
+  await waitForCameraRestart(page)
 
   assert.equal(await getShotsLeft(page), 16)
 })
@@ -92,6 +80,19 @@ test('shows the busy steps when the camera cannot restart, and recovers on retur
   await setPageHidden(page, false)
 
   await waitForShutter(page)
+})
+
+test('returns to the back camera on a retry when the front camera cannot open', async t => {
+  const { page } = await openScriptedCamera(t)
+  await page.evaluate(() => { window.scriptedCamera.brokenFacingMode = 'user' })
+  await page.getByRole('button', { name: 'Switch camera' }).click()
+  await waitForHeading(page, 'Your camera is busy')
+
+  await page.getByRole('button', { name: 'Try again' }).click()
+  await waitForShutter(page)
+
+  const settings = await page.evaluate(() => window.scriptedCamera.tracks.at(-1).getSettings())
+  assert.equal(settings.facingMode, 'environment')
 })
 
 test('replaces a lost WebGL context', async t => {
@@ -126,72 +127,4 @@ test('saves a landscape photo after the frame swaps its dimensions', async t => 
   const { width, height } = await sharp(await takeAndRevealShot(fixture)).metadata()
 
   assert.deepEqual({ width, height }, { width: 640, height: 480 })
-})
-
-test('takes one shot for a double tap', async t => {
-  const { page, getShotsUsed } = await openScriptedCamera(t)
-
-  await getShutter(page).evaluate(async shutter => {
-    shutter.click()
-    await new Promise(resolve => window.requestAnimationFrame(resolve))
-    shutter.click()
-  })
-  await waitForShotsLeft(page, 15)
-  await waitForShutter(page)
-  await waitForAllSent(page)
-
-  assert.equal(await getShotsUsed(), 1)
-})
-
-test('stops the back camera before it opens the front one', async t => {
-  const { page } = await openScriptedCamera(t)
-
-  await page.getByRole('button', { name: 'Switch camera' }).click()
-  await waitForRestart(page)
-
-  const trackStates = await page.evaluate(() => window.scriptedCamera.tracks.map(track => track.readyState))
-  assert.deepEqual(trackStates, ['ended', 'live'])
-})
-
-test('lights the torch of a back camera that has one', async t => {
-  const { page } = await openScriptedCamera(t)
-
-  await page.getByRole('button', { name: 'Flash' }).click()
-
-  assert.equal(await page.evaluate(() => window.scriptedCamera.isTorchOn), true)
-})
-
-test('puts the torch out while the guest looks at My roll', async t => {
-  const { page } = await openScriptedCamera(t)
-  await page.getByRole('button', { name: 'Flash' }).click()
-
-  await openRoll(page)
-  await waitForHeading(page, 'My roll')
-
-  assert.equal(await page.evaluate(() => window.scriptedCamera.isTorchOn), false)
-})
-
-test('lights the screen for a selfie with flash', async t => {
-  const { page } = await openScriptedCamera(t)
-  await page.getByRole('button', { name: 'Switch camera' }).click()
-  await waitForRestart(page)
-  await page.getByRole('button', { name: 'Flash' }).click()
-
-  const coversViewport = await getShutter(page).evaluate(async shutter => {
-    shutter.click()
-    await new Promise(resolve => window.requestAnimationFrame(resolve))
-    const { width, height } = document.querySelector('.camera-screen-flash').getBoundingClientRect()
-    return width === window.innerWidth && height === window.innerHeight
-  })
-
-  assert.equal(coversViewport, true)
-  await waitForShotsLeft(page, 15)
-})
-
-test('releases the camera when the roll is finished', async t => {
-  const { page } = await openGuestCamera(t, { initScript: installScriptedCamera, usedShotCount: 15 })
-
-  await takeShot(page)
-
-  await page.waitForFunction(() => window.scriptedCamera.tracks[0].readyState === 'ended')
 })

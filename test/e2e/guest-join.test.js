@@ -3,16 +3,11 @@ import { test } from 'node:test'
 
 import { createEnvironment } from './support/environment.js'
 import {
-  getShotsLeft, joinAsGuest, selectLook, submitJoinForm, waitForHeading, waitForShutter
+  getShotsLeft, joinAsGuest, selectLook, submitJoinForm, takeShot, waitForHeading, waitForShutter
 } from './support/guest-driver.js'
 import {
-  fillEvent, openInvitation, openLiveEvent, rejectCamera, removeCameraApi, USER_AGENTS
+  abortRoute, fillEvent, listGuestNames, openInvitation, openLiveEvent, openWithRoute
 } from './support/guest-scenes.js'
-
-async function listGuestNames (server, event) {
-  const response = await server.request(event.host, 'GET', `/events/${event.id}/guests`)
-  return response.body.guests.map(guest => guest.display_name)
-}
 
 test('joins by name and opens the camera with a full roll', async t => {
   const environment = await createEnvironment(t)
@@ -64,12 +59,26 @@ test('keeps the typed name when the join request fails', async t => {
   assert.equal(await page.getByLabel('Your name').inputValue(), 'Søren')
 })
 
+test('keeps the camera running when the join request fails after the server has accepted it', async t => {
+  const environment = await createEnvironment(t)
+  const { event, page } = await openInvitation(environment)
+  const routePromise = new Promise(resolve => page.route('**/guests', resolve))
+  await submitJoinForm(page)
+  const route = await routePromise
+  await route.fetch()
+  await environment.server.updateEvent(event, { shots_per_guest: 24 })
+  await waitForShutter(page)
+
+  await Promise.all([page.waitForEvent('requestfailed'), route.abort()])
+  await takeShot(page)
+
+  assert.equal(await getShotsLeft(page), 23)
+})
+
 test('joins after a reload when the camera’s script failed to load', async t => {
-  const { server, openGuestPage } = await createEnvironment(t)
-  const event = await server.createEvent()
-  const page = await openGuestPage({ url: 'about:blank' })
-  await page.route('**/deferred-modules-*.js', route => route.abort())
-  await page.goto(event.join_url)
+  const environment = await createEnvironment(t)
+  const { join_url: url } = await environment.server.createEvent()
+  const page = await openWithRoute(environment, { url, pattern: '**/deferred-modules-*.js', handler: abortRoute })
   await waitForHeading(page, 'The camera didn’t load')
   await page.unrouteAll()
 
@@ -151,49 +160,4 @@ test('restores the same guest and counter after a reload', async t => {
   await waitForShutter(page)
 
   assert.equal(await getShotsLeft(page), 13)
-})
-
-for (const [errorName, heading] of [
-  ['NotAllowedError', 'We can’t reach your camera'],
-  ['NotFoundError', 'We can’t find a camera'],
-  ['NotReadableError', 'Your camera is busy']
-]) {
-  test(`shows "${heading}" and takes no guest slot after ${errorName}`, async t => {
-    const environment = await createEnvironment(t)
-    const { event, page } = await openInvitation(environment, { initScript: rejectCamera(errorName) })
-
-    await submitJoinForm(page)
-    await waitForHeading(page, heading)
-
-    assert.deepEqual(await listGuestNames(environment.server, event), [])
-  })
-}
-
-test('joins with the typed name once a denied camera is allowed', async t => {
-  const environment = await createEnvironment(t)
-  const { event, page } = await openInvitation(environment, { initScript: rejectCamera('NotAllowedError') })
-  await submitJoinForm(page, 'D’Arcy')
-  await waitForHeading(page, 'We can’t reach your camera')
-
-  await page.evaluate(() => window.allowCamera())
-  await page.getByRole('button', { name: 'Try again' }).click()
-  await waitForShutter(page)
-
-  assert.deepEqual(await listGuestNames(environment.server, event), ['D’Arcy'])
-})
-
-test('offers Safari and Copy link in an in-app browser without a camera API, and takes no slot', async t => {
-  const environment = await createEnvironment(t)
-  const { event, page } = await openInvitation(environment, {
-    initScript: removeCameraApi,
-    contextOptions: { userAgent: USER_AGENTS.instagram, permissions: ['clipboard-read', 'clipboard-write'] }
-  })
-
-  await submitJoinForm(page)
-  await waitForHeading(page, 'Open this in Safari')
-  await page.getByRole('button', { name: 'Copy link' }).click()
-  await page.getByRole('button', { name: 'Copied' }).waitFor()
-
-  assert.equal(await page.evaluate(() => navigator.clipboard.readText()), event.join_url)
-  assert.deepEqual(await listGuestNames(environment.server, event), [])
 })

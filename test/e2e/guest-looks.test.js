@@ -4,7 +4,7 @@ import sharp from 'sharp'
 
 import { PHOTO_BYTE_BUDGET } from '#shared/looks/encoding.js'
 import { selectLook, takeShot, waitForAllSent, waitForShutter } from './support/guest-driver.js'
-import { openGuestCamera } from './support/guest-fixture.js'
+import { openGuestCamera, takeAndRevealShot } from './support/guest-fixture.js'
 import { getGreyDeviation, getMeanColor, getMeanDifference } from './support/pixels.js'
 
 // Landscape, as a sensor is: Chromium crops a portrait feed to the page's landscape constraints.
@@ -33,13 +33,6 @@ function assertGreater (actual, minimum) {
 
 function assertWithin (actual, expected, tolerance) {
   assert.ok(Math.abs(actual - expected) <= tolerance, `expected ${actual} to be ${expected} ± ${tolerance}`)
-}
-
-async function shootOnce (fixture) {
-  await takeShot(fixture.page)
-  await waitForAllSent(fixture.page)
-  const [photo] = await fixture.revealOriginals()
-  return photo
 }
 
 // Returns the chart in NORMAL, RETRO, B&W, and B&W again.
@@ -139,11 +132,11 @@ test('saves a red wall as a grey JPEG in B&W when canvas has no filter', async t
   const wall = { width: 480, height: 640, channels: 3, background: '#d01818' }
   const fixture = await openGuestCamera(t, {
     cameraPhoto: await sharp({ create: wall }).png().toBuffer(),
-    eventRules: { default_look: 'bw' },
+    rules: { default_look: 'bw' },
     initScript: () => { delete window.CanvasRenderingContext2D.prototype.filter }
   })
 
-  const { red, green, blue } = await getMeanColor(await shootOnce(fixture))
+  const { red, green, blue } = await getMeanColor(await takeAndRevealShot(fixture))
 
   assertWithin(green, red, 1)
   assertWithin(blue, red, 1)
@@ -153,7 +146,7 @@ test('saves a red wall as a grey JPEG in B&W when canvas has no filter', async t
 test('saves a selfie as the viewfinder showed it, mirrored', async t => {
   const fixture = await openGuestCamera(t, {
     cameraSize: { width: 768, height: 1024 },
-    eventRules: { default_look: 'retro' },
+    rules: { default_look: 'retro' },
     // At this size the viewfinder's edges fall on whole pixels, so a screenshot has no border.
     contextOptions: { viewport: { width: 390, height: 844 } }
   })
@@ -164,7 +157,7 @@ test('saves a selfie as the viewfinder showed it, mirrored', async t => {
   await waitForShutter(page)
   const selfiePreview = await viewfinder.screenshot({ style: 'button { visibility: hidden }' })
 
-  const selfie = await shootOnce(fixture)
+  const selfie = await takeAndRevealShot(fixture)
 
   const size = { width: 48, height: 64 }
   const mirroredBackPreview = await sharp(backPreview).flop().toBuffer()
@@ -176,7 +169,7 @@ test('saves a selfie as the viewfinder showed it, mirrored', async t => {
 test('saves a detailed landscape at 2048 px within the byte budget', async t => {
   const fixture = await openGuestCamera(t, { cameraPhoto: 'stream', cameraSize: FULL_SIZE })
 
-  const photo = await shootOnce(fixture)
+  const photo = await takeAndRevealShot(fixture)
 
   const { width, height } = await sharp(photo).metadata()
   assert.deepEqual({ width, height }, FULL_SIZE)

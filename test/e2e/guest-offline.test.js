@@ -100,7 +100,7 @@ test('keeps the caches of only the last two releases', async t => {
 })
 
 test('caches no photo and no API response', async t => {
-  const { server, event, page } = await openControlledPage(t, { usedShotCount: 2 })
+  const { server, event, page } = await openControlledPage(t, { photoCount: 2 })
 
   await server.revealEvent(event)
   await getAlbumPhotos(page).nth(1).waitFor()
@@ -110,7 +110,7 @@ test('caches no photo and no API response', async t => {
 })
 
 test('catches up on the reveal after a broken connection, without an online event', async t => {
-  const { server, event, page, proxy } = await openGuestCamera(t, { usedShotCount: 1 })
+  const { server, event, page, proxy } = await openGuestCamera(t, { photoCount: 1 })
   proxy.setDown(true)
   await page.getByText('Reconnecting').waitFor()
   await server.revealEvent(event)

@@ -6,7 +6,9 @@ import {
   getShotsLeft, getShutter, openRoll, takeShot, waitForAllSent, waitForHeading, waitForShotsLeft,
   waitForShutter
 } from './support/guest-driver.js'
-import { createRecoveryUrl, openInvitation, openLiveEvent } from './support/guest-scenes.js'
+import {
+  abortRoute, createRecoveryUrl, openInvitation, openLiveEvent, openWithRoute
+} from './support/guest-scenes.js'
 
 async function createGuestWithRecoveryUrl (server) {
   const event = await server.createEvent()
@@ -82,13 +84,24 @@ test('explains a used link, and then offers Join', async t => {
 })
 
 test('redeems the link on a retry after a failed request', async t => {
-  const { server, openGuestPage } = await createEnvironment(t)
-  const { url } = await createGuestWithRecoveryUrl(server)
-  const page = await openGuestPage({ url: 'about:blank' })
-  await page.route('**/recoveries', route => route.abort(), { times: 1 })
-  await page.goto(url)
+  const environment = await createEnvironment(t)
+  const { url } = await createGuestWithRecoveryUrl(environment.server)
+  const page = await openWithRoute(environment, { url, pattern: '**/recoveries', handler: abortRoute, times: 1 })
 
   await page.getByRole('button', { name: 'Try again' }).click()
+  await waitForShutter(page)
+
+  assert.equal(await getShotsLeft(page), 16)
+})
+
+test('lets a joined guest return to the camera when the link cannot be redeemed offline', async t => {
+  const environment = await createEnvironment(t)
+  const { event, guest, page } = await openLiveEvent(environment)
+  await waitForShutter(page)
+  await page.route('**/recoveries', abortRoute)
+  await page.goto(await createRecoveryUrl(environment.server, { event, guest }))
+
+  await page.getByRole('button', { name: 'Go to the event' }).click()
   await waitForShutter(page)
 
   assert.equal(await getShotsLeft(page), 16)

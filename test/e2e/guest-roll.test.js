@@ -3,23 +3,19 @@ import { readFile } from 'node:fs/promises'
 import { test } from 'node:test'
 import sharp from 'sharp'
 
-import { HOUR_MS } from '#shared/time-format.js'
 import { createEnvironment } from './support/environment.js'
 import {
   getRollItems, getShotsLeft, getShutter, openRoll, takeShot, waitForAllSent, waitForHeading,
   waitForShotsLeft, waitForShutter
 } from './support/guest-driver.js'
-import { openLiveEvent } from './support/guest-scenes.js'
+import { openLiveEvent, reconnectTooLate } from './support/guest-scenes.js'
 
 async function openRefusedShot (environment, rules) {
   const { event, page } = await openLiveEvent(environment, { rules })
   await waitForShutter(page)
   await page.context().setOffline(true)
   await takeShot(page)
-  await environment.server.endEvent(event)
-  environment.server.clock.advance(3 * HOUR_MS)
-  await page.context().setOffline(false)
-  await page.getByText('It reached us after the event closed.').waitFor()
+  await reconnectTooLate(environment.server, { event, page })
   return page
 }
 

@@ -1,12 +1,11 @@
 import {
-  getAlbumPhoto, getViewer, openRoll, waitForHeading, waitForSharpAlbum
+  getViewer, openRoll, openViewer, waitForHeading, waitForSharpAlbum
 } from '../e2e/support/guest-driver.js'
 import {
-  addShareSheet, openLargeAlbum, openLiveEvent, openRevealedEvent
+  addShareSheet, LANDSCAPE, openLargeAlbum, openLiveEvent, openRevealedEvent
 } from '../e2e/support/guest-scenes.js'
 
 const ALBUM = { rules: { name: 'Picos weekend' }, photoCount: 6, otherPhotoCount: 13 }
-const LANDSCAPE = { viewport: { width: 750, height: 340 } }
 
 async function openAlbum (environment, options) {
   const { page } = await openRevealedEvent(environment, { ...ALBUM, ...options })
@@ -14,9 +13,9 @@ async function openAlbum (environment, options) {
   return page
 }
 
-async function openViewer (environment, options) {
+async function openAlbumViewer (environment, options) {
   const page = await openAlbum(environment, { photoCount: 1, otherPhotoCount: 12, ...options })
-  await getAlbumPhoto(page, 3).click()
+  await openViewer(page, 3)
   await getViewer(page).getByRole('button', { name: 'Save', disabled: false }).waitFor()
   return page
 }
@@ -103,20 +102,20 @@ export const scenarios = {
     return page
   },
 
-  viewer: environment => openViewer(environment, { initScript: addShareSheet }),
+  viewer: environment => openAlbumViewer(environment, { initScript: addShareSheet }),
 
-  'viewer-landscape': environment => openViewer(environment, { contextOptions: LANDSCAPE }),
+  'viewer-landscape': environment => openAlbumViewer(environment, { contextOptions: LANDSCAPE }),
 
   async 'viewer-offline' (environment) {
     const page = await openAlbum(environment)
     await page.context().setOffline(true)
-    await getAlbumPhoto(page, 2).click()
+    await openViewer(page, 2)
     await page.getByText('The full-size photo didn’t load.').waitFor()
     return page
   },
 
   async 'viewer-report' (environment) {
-    const page = await openViewer(environment)
+    const page = await openAlbumViewer(environment)
     await page.getByRole('button', { name: 'Report photo' }).click()
     await waitForHeading(page, 'Report this photo?')
     return page

@@ -1,9 +1,10 @@
-import { HOUR_MS } from '#shared/time-format.js'
 import {
   getShutter, openRoll, takeShot, takeShots, waitForAllSent, waitForHeading, waitForPendingCount,
   waitForShutter
 } from '../e2e/support/guest-driver.js'
-import { openLiveEvent, removeCameraApi, USER_AGENTS } from '../e2e/support/guest-scenes.js'
+import {
+  LANDSCAPE, openLiveEvent, reconnectTooLate, removeCameraApi, USER_AGENTS
+} from '../e2e/support/guest-scenes.js'
 
 const RULES = {
   name: 'Picos weekend',
@@ -12,7 +13,6 @@ const RULES = {
   reveal_mode: 'delayed',
   reveal_delay_hours: 10
 }
-const LANDSCAPE = { viewport: { width: 750, height: 340 } }
 
 async function openCamera (environment, options) {
   const scene = await openLiveEvent(environment, { rules: RULES, photoCount: 5, ...options })
@@ -141,9 +141,7 @@ export const scenarios = {
 
   async 'roll-refused' (environment) {
     const { event, page } = await takeOfflineShots(environment)
-    await environment.server.endEvent(event)
-    environment.server.clock.advance(3 * HOUR_MS)
-    await page.context().setOffline(false)
+    await reconnectTooLate(environment.server, { event, page })
     await page.getByText('It reached us after the event closed.').nth(1).waitFor()
     return page
   },
@@ -159,9 +157,7 @@ export const scenarios = {
     const { event, page } = await openCamera(environment, { rules: { visibility: 'host_only' } })
     await page.context().setOffline(true)
     await takeShot(page)
-    await environment.server.endEvent(event)
-    environment.server.clock.advance(3 * HOUR_MS)
-    await page.context().setOffline(false)
+    await reconnectTooLate(environment.server, { event, page })
     await page.getByRole('button', { name: 'Save' }).waitFor()
     return page
   }

@@ -1,7 +1,7 @@
 import { submitJoinForm, waitForHeading } from '../e2e/support/guest-driver.js'
 import {
-  breakRendering, createRecoveryUrl, fillEvent, openInvitation, openLiveEvent, rejectCamera, removeCameraApi,
-  USER_AGENTS
+  abortRoute, breakRendering, createRecoveryUrl, fillEvent, LANDSCAPE, leaveRouteUnanswered,
+  openInvitation, openLiveEvent, openWithRoute, rejectCamera, removeCameraApi, USER_AGENTS
 } from '../e2e/support/guest-scenes.js'
 
 const RULES = { name: 'Picos weekend', shots_per_guest: 24, default_look: 'retro' }
@@ -20,13 +20,16 @@ async function openCameraHelp (environment, { initScript, userAgent }) {
   return page
 }
 
-async function openRecoveryLink ({ server, openGuestPage }, handler) {
+async function openJoinWithRoute (environment, route) {
+  const event = await environment.server.createEvent(RULES)
+  return openWithRoute(environment, { url: event.join_url, ...route })
+}
+
+async function openRecoveryLink (environment, handler) {
+  const { server } = environment
   const event = await server.createEvent(RULES)
   const url = await createRecoveryUrl(server, { event, guest: await server.joinGuest(event) })
-  const page = await openGuestPage({ url: 'about:blank' })
-  await page.route('**/recoveries', handler)
-  await page.goto(url)
-  return page
+  return openWithRoute(environment, { url, pattern: '**/recoveries', handler })
 }
 
 export const scenarios = {
@@ -36,8 +39,7 @@ export const scenarios = {
     return page
   },
 
-  'join-landscape': environment =>
-    openJoin(environment, { contextOptions: { viewport: { width: 750, height: 340 } } }),
+  'join-landscape': environment => openJoin(environment, { contextOptions: LANDSCAPE }),
 
   'join-host-only-long-name': environment => openJoin(environment, {
     rules: { name: LONG_NAME, visibility: 'host_only', allowed_looks: ['normal', 'bw'] }
@@ -52,7 +54,7 @@ export const scenarios = {
 
   async 'join-request-failed' (environment) {
     const page = await openJoin(environment)
-    await page.route('**/guests', route => route.abort())
+    await page.route('**/guests', abortRoute)
     await submitJoinForm(page)
     await page.getByText('We can’t reach Unspool').waitFor()
     return page
@@ -65,29 +67,20 @@ export const scenarios = {
     return page
   },
 
-  async loading ({ server, openGuestPage }) {
-    const event = await server.createEvent(RULES)
-    const page = await openGuestPage({ url: 'about:blank' })
-    await page.route('**/invitations/*', () => {})
-    await page.goto(event.join_url)
+  async loading (environment) {
+    const page = await openJoinWithRoute(environment, { pattern: '**/invitations/*', handler: leaveRouteUnanswered })
     await waitForHeading(page, 'Loading your invitation')
     return page
   },
 
-  async unreachable ({ server, openGuestPage }) {
-    const event = await server.createEvent(RULES)
-    const page = await openGuestPage({ url: 'about:blank' })
-    await page.route('**/invitations/*', route => route.abort())
-    await page.goto(event.join_url)
+  async unreachable (environment) {
+    const page = await openJoinWithRoute(environment, { pattern: '**/invitations/*', handler: abortRoute })
     await waitForHeading(page, 'We can’t reach Unspool')
     return page
   },
 
-  async 'incomplete-load' ({ server, openGuestPage }) {
-    const event = await server.createEvent(RULES)
-    const page = await openGuestPage({ url: 'about:blank' })
-    await page.route('**/deferred-modules-*.js', route => route.abort())
-    await page.goto(event.join_url)
+  async 'incomplete-load' (environment) {
+    const page = await openJoinWithRoute(environment, { pattern: '**/deferred-modules-*.js', handler: abortRoute })
     await waitForHeading(page, 'The camera didn’t load')
     return page
   },
@@ -147,13 +140,13 @@ export const scenarios = {
     openCameraHelp(environment, { initScript: removeCameraApi, userAgent: USER_AGENTS.instagram }),
 
   async 'recovery-pending' (environment) {
-    const page = await openRecoveryLink(environment, () => {})
+    const page = await openRecoveryLink(environment, leaveRouteUnanswered)
     await waitForHeading(page, 'Fetching your roll')
     return page
   },
 
   async 'recovery-offline' (environment) {
-    const page = await openRecoveryLink(environment, route => route.abort())
+    const page = await openRecoveryLink(environment, abortRoute)
     await waitForHeading(page, 'We couldn’t fetch your roll')
     return page
   },

@@ -42,6 +42,7 @@ export function createCamera ({ telemetry }) {
   const viewfinder = createViewfinder({ video: source.video })
   let look = 'normal'
   let facingMode = 'environment'
+  let lastWorkingFacingMode = facingMode
   let pendingOpen = null
   let watchdog
   let ticksWithoutFrame = 0
@@ -117,6 +118,7 @@ export function createCamera ({ telemetry }) {
   function handleFrame () {
     ticksWithoutFrame = 0
     restartCount = 0
+    lastWorkingFacingMode = facingMode
     try {
       viewfinder.ensureRenderer()
       viewfinder.showFrame(getRenderSettings())
@@ -173,6 +175,8 @@ export function createCamera ({ telemetry }) {
   function start () {
     document.addEventListener('visibilitychange', handleVisibilityChange)
     if (getStatus() === 'idle' || getStatus() === 'error') {
+      // The error page has no switch, so a camera that never opened must not be the one to retry.
+      facingMode = lastWorkingFacingMode
       restartCount = 0
       openCamera()
     }

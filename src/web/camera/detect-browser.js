@@ -4,6 +4,7 @@ const IN_APP_TOKEN = /FBAN|FBAV|Instagram|Line\/|MicroMessenger|Snapchat|TikTok|
 
 function detectPlatform ({ userAgent, maxTouchPoints }) {
   if (/Android/.test(userAgent)) return 'android'
+  if (/CriOS/.test(userAgent)) return 'iosChrome'
   // An iPad presents itself as a Mac.
   if (/iPhone|iPad/.test(userAgent) || (/Macintosh/.test(userAgent) && maxTouchPoints > 1)) return 'ios'
   return 'other'

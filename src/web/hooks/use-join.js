@@ -23,7 +23,8 @@ export function useJoin () {
     try {
       await session.join(displayName)
     } catch (error) {
-      camera.stop()
+      // When only the response was lost, the stream has already moved the guest to the camera.
+      if (!session.getSnapshot().guest) camera.stop()
       setState({ step: 'idle', errorCode: error.code ?? 'internal_error' })
     }
   }

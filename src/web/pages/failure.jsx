@@ -2,11 +2,18 @@ import { mdiAlertOutline, mdiRefresh, mdiWifiOff } from '@mdi/js'
 
 import { Button } from '#web/components/common/button.jsx'
 import { MessagePage } from '#web/components/layout/message-page.jsx'
+import { useRequest } from '#web/hooks/use-request.js'
 import { useServices } from '#web/hooks/use-services.js'
 
 export function UnreachablePage () {
   const { session } = useServices()
-  const footer = <Button icon={mdiRefresh} onClick={() => session.wake()}>Try again</Button>
+  const retry = useRequest(session.wake)
+  const isBusy = retry.status === 'pending'
+  const footer = (
+    <Button icon={mdiRefresh} isBusy={isBusy} onClick={() => retry.send()}>
+      {isBusy ? 'Trying…' : 'Try again'}
+    </Button>
+  )
 
   return (
     <MessagePage icon={mdiWifiOff} title='We can’t reach Unspool' footer={footer}>

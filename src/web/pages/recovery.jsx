@@ -10,7 +10,7 @@ const FINAL_ERROR_CODES = ['recovery_link_expired', 'already_joined', 'guest_rem
 
 /** Shown while a back-to-your-roll link is redeemed, and when that fails. */
 export function RecoveryPage ({ recovery }) {
-  const { event } = useSessionSnapshot()
+  const { event, guest } = useSessionSnapshot()
   const { errorCode, retry, dismiss } = recovery
 
   if (!errorCode) {
@@ -22,12 +22,23 @@ export function RecoveryPage ({ recovery }) {
   }
 
   const canRetry = !FINAL_ERROR_CODES.includes(errorCode)
+  // Without a roll, leaving a valid link would lead to Join and take a second guest slot.
+  const canLeave = !canRetry || Boolean(guest)
+  const footer = (
+    <>
+      {canRetry && <Button onClick={retry}>Try again</Button>}
+      {canLeave && (
+        <Button variant={canRetry ? 'plain' : 'primary'} onClick={dismiss}>Go to the event</Button>
+      )}
+    </>
+  )
+
   return (
     <MessagePage
       icon={canRetry ? mdiWifiOff : mdiLinkVariantOff}
       label={event?.name}
       title='We couldn’t fetch your roll'
-      footer={<Button onClick={canRetry ? retry : dismiss}>{canRetry ? 'Try again' : 'Go to the event'}</Button>}
+      footer={footer}
     >
       <p class='secondary' role='alert'>{getErrorMessage(errorCode)}</p>
     </MessagePage>

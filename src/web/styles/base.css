@@ -42,8 +42,6 @@ input {
 }
 
 button,
-fieldset,
-legend,
 ol,
 ul,
 dialog {
@@ -51,8 +49,9 @@ dialog {
   border: 0;
 }
 
-fieldset {
-  min-width: 0;
+input,
+select {
+  appearance: none;
 }
 
 ol,

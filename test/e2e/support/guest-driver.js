@@ -93,3 +93,17 @@ export async function waitForSharpAlbum (page) {
   await getAlbumPhotos(page).first().waitFor()
   await getRevealCovers(page).first().waitFor({ state: 'detached' })
 }
+
+export async function openViewer (page, photoNumber) {
+  await getAlbumPhoto(page, photoNumber).click()
+  await getViewer(page).waitFor()
+}
+
+export async function scrollToPhoto (page, photoNumber) {
+  await page.waitForFunction(number => {
+    const tile = document.querySelector(`[aria-label^="Photo ${number} by"]`)
+    if (tile) tile.scrollIntoView({ block: 'center' })
+    else window.scrollBy(0, window.innerHeight)
+    return tile
+  }, photoNumber)
+}

@@ -2,6 +2,8 @@
 
 import { HOUR_MS } from '#shared/time-format.js'
 
+export const LANDSCAPE = { viewport: { width: 750, height: 340 } }
+
 export const USER_AGENTS = {
   safari: 'Mozilla/5.0 (iPhone; CPU iPhone OS 18_6 like Mac OS X) AppleWebKit/605.1.15 (KHTML, like Gecko) Version/18.6 Mobile/15E148 Safari/604.1',
   chrome: 'Mozilla/5.0 (Linux; Android 10; K) AppleWebKit/537.36 (KHTML, like Gecko) Chrome/140.0.0.0 Mobile Safari/537.36',
@@ -44,11 +46,22 @@ export async function openInvitation ({ server, openGuestPage }, { rules, ...pag
   return { event, page: await openGuestPage({ url: event.join_url, ...pageOptions }) }
 }
 
+/** Opens `url` with `handler` already intercepting the requests that match `pattern`. */
+export async function openWithRoute ({ openGuestPage }, { url, pattern, handler, times }) {
+  const page = await openGuestPage({ url: 'about:blank' })
+  await page.route(pattern, handler, { times })
+  await page.goto(url)
+  return page
+}
+
+export const abortRoute = route => route.abort()
+export const leaveRouteUnanswered = () => {}
+
 export function openGuestBrowser ({ openGuestPage }, { event, guest, ...pageOptions }) {
   return openGuestPage({ url: event.join_url, deviceToken: guest.deviceToken, ...pageOptions })
 }
 
-async function createGuestWithPhotos (server, { rules, photoCount }) {
+export async function createGuestWithPhotos (server, { rules, photoCount }) {
   const event = await server.createEvent(rules)
   const guest = await server.joinGuest(event, { displayName: 'Zoë' })
   return { event, guest, photos: await server.addPhotos(guest, photoCount) }
@@ -84,6 +97,14 @@ export async function openLargeAlbum (environment, { guestCount, extraHourCount 
   return { event, page: await openGuestBrowser(environment, { event, guest, ...pageOptions }) }
 }
 
+/** Reconnects an offline page after the server has stopped accepting its pending shots. */
+export async function reconnectTooLate (server, { event, page }) {
+  await server.endEvent(event)
+  server.clock.advance(3 * HOUR_MS)
+  await page.context().setOffline(false)
+  await page.getByText('It reached us after the event closed.').first().waitFor()
+}
+
 export async function fillEvent (server, event) {
   for (let index = 0; index < event.tier; index++) await server.joinGuest(event)
 }
@@ -91,4 +112,9 @@ export async function fillEvent (server, event) {
 export async function createRecoveryUrl (server, { event, guest }) {
   const response = await server.request(event.host, 'POST', `/events/${event.id}/guests/${guest.id}/recovery-links`)
   return response.body.url
+}
+
+export async function listGuestNames (server, event) {
+  const response = await server.request(event.host, 'GET', `/events/${event.id}/guests`)
+  return response.body.guests.map(guest => guest.display_name)
 }

@@ -2,7 +2,7 @@
 // Each fault affects the open track only, so reopening the camera recovers, as on a phone.
 
 export function installScriptedCamera () {
-  const camera = { tracks: [], isTorchOn: false }
+  const camera = { tracks: [], isTorchOn: false, brokenFacingMode: null }
   window.scriptedCamera = camera
 
   Object.defineProperty(navigator, 'mediaDevices', { value: { getUserMedia } })
@@ -11,6 +11,9 @@ export function installScriptedCamera () {
     if (camera.tracks.some(track => track.readyState === 'live')) {
       throw new DOMException('another camera is running', 'NotReadableError')
     }
+    const facingMode = constraints.video.facingMode.ideal
+    if (facingMode === camera.brokenFacingMode) throw new DOMException('', 'NotReadableError')
+
     const canvas = Object.assign(document.createElement('canvas'), { width: 480, height: 640 })
     const context = canvas.getContext('2d')
     let color = '#c0392b'
@@ -21,7 +24,6 @@ export function installScriptedCamera () {
 
     const stream = canvas.captureStream()
     const [track] = stream.getVideoTracks()
-    const facingMode = constraints.video.facingMode.ideal
     track.getSettings = () => ({ facingMode })
     track.getCapabilities = () => ({ torch: facingMode === 'environment' })
     track.applyConstraints = async ({ advanced }) => { camera.isTorchOn = advanced[0].torch }

@@ -6,8 +6,8 @@ import { RollGrid } from '#web/components/roll/roll-grid.jsx'
 export function OwnPhotos ({ onOpenPhoto }) {
   return (
     <>
-      <RollGrid onOpenPhoto={onOpenPhoto} />
       <ActionRow><SwitchBrowserAction /></ActionRow>
+      <RollGrid onOpenPhoto={onOpenPhoto} />
       <LegalLinks />
     </>
   )

@@ -14,7 +14,12 @@ export function ViewerActions ({ photo, original, onReport }) {
       <ActionRow>
         {status === 'error' && <Action icon={mdiRefresh} onClick={retry}>Try again</Action>}
         {status !== 'error' && (
-          <Action icon={mdiTrayArrowDown} aria-disabled={!file} onClick={() => file && savePhoto(file)}>
+          <Action
+            icon={mdiTrayArrowDown}
+            isPrimary
+            aria-disabled={!file}
+            onClick={() => file && savePhoto(file)}
+          >
             Save
           </Action>
         )}
@@ -25,7 +30,9 @@ export function ViewerActions ({ photo, original, onReport }) {
           </Action>
         )}
         {photo.guest_id !== guest.id && (
-          <Action icon={mdiFlagOutline} onClick={() => onReport(photo.id)}>Report photo</Action>
+          <Action icon={mdiFlagOutline} aria-label='Report photo' onClick={() => onReport(photo.id)}>
+            Report
+          </Action>
         )}
       </ActionRow>
     </>

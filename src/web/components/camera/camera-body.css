@@ -51,10 +51,17 @@
   display: grid;
   gap: var(--space-xs);
   width: calc(100% - var(--space-lg));
-  width: calc(min(100cqw, max(100cqh * 3 / 4, 340px)) - var(--space-lg));
   margin: auto;
   /* Under a fully opaque layer, Chromium's software compositor drops a mirrored band of canvas. */
   opacity: 0.97;
+}
+
+/* Keeps the notices inside a viewfinder that does not fill the stage. */
+@supports (container-type: size) {
+  .camera-notices {
+    bottom: calc(max(0px, 100cqh - 100cqw * 4 / 3) / 2 + var(--space-sm));
+    width: calc(min(100cqw, max(100cqh * 3 / 4, 340px)) - var(--space-lg));
+  }
 }
 
 .camera-notices .notice {
@@ -113,18 +120,18 @@
 }
 
 .shutter {
-  display: grid;
+  position: relative;
   grid-area: shutter;
-  align-items: stretch;
   width: var(--shutter-size);
   height: var(--shutter-size);
-  padding: 5px;
   border: 2px solid var(--color-border);
   border-radius: 50%;
   transition: border-color var(--duration-color), box-shadow var(--duration-color);
 }
 
 .shutter::before {
+  position: absolute;
+  inset: 5px;
   border-radius: 50%;
   background: var(--color-divider);
   content: '';

@@ -6,3 +6,10 @@
 .camera-help .page-footer:has(.text-field) {
   position: static;
 }
+
+/* On a short screen the icon would push Copy link out of view. */
+@media (max-height: 720px) {
+  .camera-help:has(.text-field) .page-content > .icon {
+    display: none;
+  }
+}

@@ -1,5 +1,6 @@
 .viewfinder {
   position: relative;
+  /* Safari 15 has no container units. */
   width: 100%;
   width: min(100cqw, 100cqh * 3 / 4);
   max-height: 100%;

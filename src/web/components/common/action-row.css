@@ -24,6 +24,18 @@
   background: var(--color-accent-background);
 }
 
+.action.action-primary {
+  flex-grow: 4;
+  border-color: var(--color-accent);
+  background: var(--color-accent);
+  color: var(--color-accent-foreground);
+  font-weight: 600;
+}
+
+.action-primary:active {
+  filter: brightness(0.9);
+}
+
 .action[aria-disabled='true'] .icon {
   animation: pulse 500ms infinite alternate;
 }

@@ -5,8 +5,9 @@ export function ActionRow ({ children }) {
   return <div class='action-row'>{children}</div>
 }
 
-/** A small secondary action; with `href` it is a link. */
-export function Action ({ icon, children, ...attributes }) {
+/** A small action; with `href` it is a link. */
+export function Action ({ icon, isPrimary = false, children, ...attributes }) {
   const Element = attributes.href ? 'a' : 'button'
-  return <Element class='action' {...attributes}><Icon path={icon} size={18} />{children}</Element>
+  const className = isPrimary ? 'action action-primary' : 'action'
+  return <Element class={className} {...attributes}><Icon path={icon} size={18} />{children}</Element>
 }

@@ -40,7 +40,7 @@ export function RefusedShots () {
       {save.status === 'error' && <ErrorNotice code={save.errorCode} />}
       {!canSaveRefused && event && (
         <p class='hint'>
-          They stay on this phone. You can save them {formatDateTimePhrase(event.reveal_at, session.now())}.
+          Kept on this phone, ready to save {formatDateTimePhrase(event.reveal_at, session.now())}.
         </p>
       )}
     </section>
