@@ -114,6 +114,24 @@ test('refuses an end that has passed', async () => {
   expect(screen.getByText('That time has already passed.')).toBeOnTheScreen()
 })
 
+test('moves an end time before the start to the next day', async () => {
+  const { user } = await openWizard()
+  await pickDateTime(user, { label: 'Start date', text: '2099-06-19' })
+
+  await pickDateTime(user, { label: 'End time', text: '01:00' })
+
+  expect(await findButton('End date, Sat 20 Jun 2099')).toBeOnTheScreen()
+})
+
+test('shows another year in the review', async () => {
+  const { user } = await openWizard()
+  await pickDateTime(user, { label: 'Start date', text: '2099-06-19' })
+
+  await continueSteps(user, 5)
+
+  expect(screen.getByText('Fri 19 Jun 2099, 18:00 to 23:00')).toBeOnTheScreen()
+})
+
 test('spells out the reveal time', async () => {
   const { user } = await openWizard()
   await pickDateTime(user, { label: 'Start date', text: '2099-06-19' })

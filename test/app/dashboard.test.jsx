@@ -1,7 +1,7 @@
 import { describe, expect, test } from '@jest/globals'
 import { screen, waitFor } from '@testing-library/react-native'
 
-import { SECOND_MS } from '#shared/time-format.js'
+import { formatDateTime, SECOND_MS } from '#shared/time-format.js'
 
 import { findButton, pressButton } from './support/controls.js'
 import { openDashboard } from './support/dashboard.js'
@@ -67,6 +67,16 @@ describe('transitions', () => {
     await pressButton(user, 'Start the event')
 
     expect(await screen.findByText('Live · ends in')).toBeOnTheScreen()
+  })
+
+  test('Go live says when the draft would start by itself', async () => {
+    const event = await server.createEvent({ state: 'draft' })
+    const { user } = await openDashboard(event)
+
+    await pressButton(user, 'Go live')
+
+    const expectedText = `It starts by itself on ${formatDateTime(event.starts_at)}.`
+    expect(await screen.findByText(expectedText, { exact: false })).toBeOnTheScreen()
   })
 
   test('End now says that ending is the reveal in at_end mode', async () => {

@@ -58,6 +58,7 @@ test('an opened item is read after going back', async () => {
   const { user } = await openInbox((await createAlbum(server, { isRevealed: true })).event.host)
 
   await pressButton(user, /Your album is ready/)
+  await screen.findByText('3 photos by 1 guest')
   await pressButton(user, 'Back')
 
   expect(await findButton(/^Your album is ready/)).toBeOnTheScreen()

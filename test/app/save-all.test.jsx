@@ -3,7 +3,7 @@ import { screen, waitFor } from '@testing-library/react-native'
 import { Linking } from 'react-native'
 
 import { createAlbum, openAlbum } from './support/album.js'
-import { pressButton } from './support/controls.js'
+import { findButton, pressButton } from './support/controls.js'
 import { network } from './support/network.js'
 import { setUpServer } from './support/server.js'
 
@@ -39,6 +39,15 @@ test('continues after a cancel and a restart without duplicates', async () => {
 
   await screen.findByText('All saved')
   expect(services.photoLibrary.savedUris).toHaveLength(3)
+})
+
+test('keeps its button, disabled, while it saves', async () => {
+  const { user } = await openSaveAllSheet()
+  network.intercept(/original/, 'hang')
+
+  await pressButton(user, 'Save to Photos')
+
+  expect(await findButton('Saving')).toBeDisabled()
 })
 
 test('saves a second copy only on request', async () => {

@@ -1,12 +1,9 @@
 import { pressButton } from '#test/e2e/support/app-driver.js'
-import { setCameraAccessError } from '#test/e2e/support/app-guest-driver.js'
+import { RENDER_TIMEOUT_MS, setCameraAccessError } from '#test/e2e/support/app-guest-driver.js'
 import { waitForShutter } from '#test/e2e/support/guest-driver.js'
 
 import { withButtonPresses } from './support/app-scenarios.js'
 import { withLargeText } from './support/large-text.js'
-
-// The preview renders each test shot in three looks on the CPU, which blocks the page.
-const RENDER_TIMEOUT_MS = 120_000
 
 async function openTestCamera ({ server, openApp }) {
   const { token } = await server.createHost()

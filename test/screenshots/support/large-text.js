@@ -1,4 +1,5 @@
-// React Native scales text by a system setting, which a browser cannot emulate.
+// React Native scales text by a system setting, which a browser cannot emulate. This also enlarges
+// text that has a lower `maxFontSizeMultiplier` of its own, such as headers, tabs and badges.
 function enlargeText (app) {
   return app.evaluate(() => {
     const sizes = [...document.querySelectorAll('#root [dir], span, input')].map(element => {

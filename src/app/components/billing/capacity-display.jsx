@@ -19,7 +19,7 @@ export function CapacityDisplay ({ label, icon, isBusy, numeral, value, total })
         {isBusy ? <ActivityIndicator aria-hidden color={colors.dark.text} /> : <Icon name={icon} size={20} />}
       </View>
       <View style={styles.count}>
-        <Text variant='numeral'>{numeral}</Text>
+        <Text variant='numeral' allowFontScaling={false}>{numeral}</Text>
         <Text variant='displayLabel' color='textSecondary'>guests</Text>
       </View>
       <SegmentGauge value={Math.ceil(value * segmentCount / total)} total={segmentCount} />

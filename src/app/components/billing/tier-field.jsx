@@ -74,11 +74,11 @@ export function TierRowsSkeleton () {
 
 function Price ({ price, isCompact }) {
   if (!price) return <Skeleton width={64} height={22} />
-  return <Text variant={isCompact ? 'bodyBold' : 'numeralSmall'} align='right' style={styles.price}>{price}</Text>
+  return <Text variant={isCompact ? 'bodyBold' : 'numeralSmall'} style={styles.price}>{price}</Text>
 }
 
 const styles = StyleSheet.create({
   field: { gap: spacing.lg },
   rows: { gap: spacing.sm },
-  price: { maxWidth: '45%', textTransform: 'none' }
+  price: { maxWidth: '100%', textTransform: 'none' }
 })

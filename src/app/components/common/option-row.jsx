@@ -35,11 +35,13 @@ export function OptionRow ({ title, description, trailing, isSelected, ...props 
         name={isSelected ? 'radiobox-marked' : 'radiobox-blank'}
         color={isSelected ? 'accentText' : 'textSecondary'}
       />
-      <View style={styles.text}>
-        <Text variant='bodyBold'>{title}</Text>
-        {description && <Text variant='secondary'>{description}</Text>}
+      <View style={styles.content}>
+        <View style={styles.text}>
+          <Text variant='bodyBold'>{title}</Text>
+          {description && <Text variant='secondary'>{description}</Text>}
+        </View>
+        {trailing}
       </View>
-      {trailing}
     </OptionFrame>
   )
 }
@@ -56,5 +58,7 @@ const useStyles = createThemedStyles(colors => ({
     borderColor: colors.border
   },
   selected: { borderColor: colors.accent, backgroundColor: colors.accentBackground },
-  text: { flex: 1 }
+  // `trailing` wraps below the text when they do not fit side by side.
+  content: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
+  text: { flexGrow: 1, maxWidth: '100%' }
 }))

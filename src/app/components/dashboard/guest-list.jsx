@@ -21,7 +21,7 @@ import { sizes, spacing } from '#shared/tokens.js'
 import { GuestRow } from './guest-row.jsx'
 
 const EMPTY_MESSAGES = {
-  draft: 'No guests yet. Share the QR code now, and they can join once you’re live.',
+  draft: 'No guests yet. Share the QR code now. The event goes live by itself at its start.',
   live: 'No guests yet. Share the QR code, and they’ll appear here as they join.'
 }
 

@@ -46,8 +46,8 @@ export function GoLiveButton ({ event }) {
       label='Go live'
       title='Go live now?'
       message={
-        `Guests can join and shoot from now until ${formatDateTime(event.ends_at)}. ` +
-        'After this you can add shots, but not take them away.'
+        `It starts by itself on ${formatDateTime(event.starts_at)}. Going live now lets guests join ` +
+        'and spend their shots straight away, and can’t be undone.'
       }
       confirmLabel='Start the event'
     />

@@ -13,6 +13,9 @@ import { formatDate } from '#shared/time-format.js'
 import { formatByteProgress, formatBytes } from './format-bytes.js'
 import { ProgressPanel } from './progress-panel.jsx'
 
+const STATUS_LABELS = { idle: 'Ready', pending: 'Downloading', error: 'Paused', success: 'Downloaded' }
+const START_LABELS = { idle: 'Download', pending: 'Downloading', error: 'Continue' }
+
 export function ExportStatus ({
   albumExport, error, download, onRequest, onShareLink, onShareFile, onClose
 }) {
@@ -87,16 +90,15 @@ function BuildView ({ albumExport, onClose, children }) {
 
 function DownloadView ({ albumExport, download, onShareFile, onClose, children }) {
   const { status, progress, error } = download
-  const label = { idle: 'Ready', pending: 'Downloading', error: 'Paused', success: 'Downloaded' }[status]
   const totalBytes = progress?.totalBytes ?? albumExport.bytes
   const isPartial = progress && status !== 'success'
 
   return (
     <>
       <ProgressPanel
-        label={label}
+        label={STATUS_LABELS[status]}
         detail={isPartial ? formatByteProgress(progress) : formatBytes(totalBytes)}
-        fraction={progress ? progress.receivedBytes / progress.totalBytes : 0}
+        fraction={status === 'idle' ? 1 : (progress?.receivedBytes ?? 0) / totalBytes}
         isRunning={status === 'pending'}
       />
       <Text variant='secondary'>
@@ -105,15 +107,16 @@ function DownloadView ({ albumExport, download, onShareFile, onClose, children }
       </Text>
       <FieldError message={error && describeError(error)} />
       <SheetActions closeLabel={status === 'pending' ? 'Cancel' : 'Close'} onClose={onClose}>
-        {status === 'idle' && (
-          <Button label='Download' icon='tray-arrow-down' onPress={() => download.start()} />
-        )}
-        {status === 'error' && (
-          <Button label='Continue' icon='tray-arrow-down' onPress={() => download.start()} />
-        )}
-        {status === 'success' && (
-          <Button label='Save or share file' icon='export-variant' onPress={onShareFile} />
-        )}
+        {status === 'success'
+          ? <Button label='Save or share file' icon='export-variant' onPress={onShareFile} />
+          : (
+            <Button
+              label={START_LABELS[status]}
+              icon='tray-arrow-down'
+              isBusy={status === 'pending'}
+              onPress={() => download.start()}
+            />
+            )}
         {children}
       </SheetActions>
     </>

@@ -73,10 +73,12 @@ export function SaveAllButton ({ photos, totalCount, isComplete, guestName, styl
   )
 }
 
+// The start button stays while it runs, so that a double tap does not reach Cancel.
 function SavingView ({ transfer, savedCount, totalCount, guestName, canStart, onClose }) {
   const isRunning = transfer.status === 'pending'
   const idleLabel = savedCount > 0 ? 'Paused' : 'Ready to save'
   const remainingCount = formatNumber(totalCount - savedCount)
+  const startLabel = savedCount > 0 ? `Save the other ${remainingCount}` : 'Save to Photos'
   const subject = formatCount(totalCount, 'photo') + (guestName ? ` by ${guestName}` : '')
 
   return (
@@ -94,14 +96,12 @@ function SavingView ({ transfer, savedCount, totalCount, guestName, canStart, on
       </Text>
       <FieldError message={transfer.error && describeError(transfer.error)} />
       <SheetActions closeLabel={isRunning ? 'Cancel' : 'Close'} onClose={onClose}>
-        {!isRunning && (
-          <Button
-            label={savedCount > 0 ? `Save the other ${remainingCount}` : 'Save to Photos'}
-            icon='tray-arrow-down'
-            isBusy={!canStart}
-            onPress={() => transfer.start()}
-          />
-        )}
+        <Button
+          label={isRunning ? 'Saving' : startLabel}
+          icon='tray-arrow-down'
+          isBusy={isRunning || !canStart}
+          onPress={() => transfer.start()}
+        />
         {transfer.error?.code === 'photo_library_denied' && (
           <Button label='Open Settings' variant='secondary' onPress={() => Linking.openSettings()} />
         )}

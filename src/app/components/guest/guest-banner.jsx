@@ -10,7 +10,7 @@ function getReconnectingMessage ({ pendingCount, screen, shotsLeft }) {
 /** Warns of shots that are only in memory, or else of a lost connection. */
 export function GuestBanner ({ snapshot }) {
   if (snapshot.hasUnsavedShots) {
-    return <Banner icon='harddisk-remove' message={getErrorMessage('storage_full')} />
+    return <Banner icon='alert-outline' message={getErrorMessage('storage_full')} />
   }
   return snapshot.isReconnecting && <ReconnectingBanner message={getReconnectingMessage(snapshot)} />
 }

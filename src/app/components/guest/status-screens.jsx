@@ -139,7 +139,7 @@ export function UnreachableScreen ({ session }) {
 export function StorageFailedScreen ({ onRetry }) {
   return (
     <StatusScreen
-      icon='harddisk-remove'
+      icon='alert-outline'
       title='We can’t keep your roll'
       message='Unspool can’t save to this phone. Free up some space and try again.'
       footer={<Button label='Try again' icon='refresh' onPress={() => onRetry()} />}

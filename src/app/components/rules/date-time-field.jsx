@@ -8,12 +8,10 @@ import { Text } from '#app/components/common/text.jsx'
 import { Touchable } from '#app/components/common/touchable.jsx'
 import { useServices } from '#app/hooks/use-services.js'
 import { createThemedStyles } from '#app/styles/theme.jsx'
-import { formatDate, formatTime } from '#shared/time-format.js'
+import { formatTime } from '#shared/time-format.js'
 import { sizes, spacing } from '#shared/tokens.js'
 
-function formatDateWithYear (time) {
-  return dayjs().isSame(time, 'year') ? formatDate(time) : `${formatDate(time)} ${dayjs(time).year()}`
-}
+import { formatDateWithYear } from './event-rules.js'
 
 const PARTS = {
   date: { icon: 'calendar-blank-outline', format: formatDateWithYear },
@@ -24,7 +22,7 @@ function combineDateAndTime ({ date, time }) {
   return dayjs(date).hour(dayjs(time).hour()).minute(dayjs(time).minute()).startOf('minute').toISOString()
 }
 
-/** Edits an ISO time through the system's date and time pickers. */
+/** Edits an ISO time through the system's pickers. `onChange` also gets the mode: 'date' or 'time'. */
 export function DateTimeField ({ label, value, error, hint, disabled, onChange }) {
   const styles = useStyles()
   const { Picker } = useServices().datePicker
@@ -33,7 +31,7 @@ export function DateTimeField ({ label, value, error, hint, disabled, onChange }
 
   function handleConfirm (picked) {
     closePicker()
-    onChange(combineDateAndTime({ date: value, time: value, [picker.mode]: picked }))
+    onChange(combineDateAndTime({ date: value, time: value, [picker.mode]: picked }), picker.mode)
   }
 
   return (

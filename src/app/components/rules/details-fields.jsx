@@ -5,7 +5,7 @@ import { TextField } from '#app/components/common/field.jsx'
 import { formatDuration } from '#shared/time-format.js'
 
 import { DateTimeField } from './date-time-field.jsx'
-import { moveStart } from './event-rules.js'
+import { moveStart, setEndTime } from './event-rules.js'
 
 function getStartHint ({ rules, liveEvent, now }) {
   if (liveEvent) return 'The event is live, so its start can’t change.'
@@ -15,6 +15,10 @@ function getStartHint ({ rules, liveEvent, now }) {
 export function DetailsFields ({ rules, errors, liveEvent, onChange }) {
   const { clock } = useSession()
   const durationMs = dayjs(rules.ends_at).diff(rules.starts_at)
+
+  function changeEnd (endsAt, mode) {
+    onChange(mode === 'time' ? setEndTime({ rules, endsAt }) : { ends_at: endsAt })
+  }
 
   return (
     <>
@@ -39,7 +43,7 @@ export function DetailsFields ({ rules, errors, liveEvent, onChange }) {
         value={rules.ends_at}
         error={errors.ends_at}
         hint={durationMs > 0 && `Cameras are open for ${formatDuration(durationMs)}.`}
-        onChange={endsAt => onChange({ ends_at: endsAt })}
+        onChange={changeEnd}
       />
     </>
   )

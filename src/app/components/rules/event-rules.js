@@ -6,7 +6,7 @@ import { formatCount } from '#shared/count-format.js'
 import { LOOK_IDS, LOOKS, sortLooks } from '#shared/looks/catalog.js'
 import { getErrorMessage } from '#shared/messages.js'
 import { MAX_EVENT_NAME_LENGTH, validateName } from '#shared/names.js'
-import { formatDateTime, formatTime } from '#shared/time-format.js'
+import { formatDate, formatDateTime, formatTime } from '#shared/time-format.js'
 
 export const MAX_DELAY_HOURS = 48
 export const DEFAULT_DELAY_HOURS = 10
@@ -66,6 +66,13 @@ export function moveStart ({ rules, startsAt }) {
   return { starts_at: startsAt, ends_at: dayjs(startsAt).add(durationMs, 'millisecond').toISOString() }
 }
 
+/** An end time that is not after the start means that time on the day after the start. */
+export function setEndTime ({ rules, endsAt }) {
+  const end = dayjs(endsAt)
+  const isOvernight = end.isSame(rules.starts_at, 'day') && !end.isAfter(rules.starts_at)
+  return { ends_at: isOvernight ? end.add(1, 'day').toISOString() : endsAt }
+}
+
 export function toggleLook ({ rules, look }) {
   const looks = rules.allowed_looks.includes(look)
     ? rules.allowed_looks.filter(other => other !== look)
@@ -78,9 +85,14 @@ export function getRevealTime (rules) {
   return dayjs(rules.ends_at).add(rules.reveal_delay_hours, 'hour').toISOString()
 }
 
+export function formatDateWithYear (time) {
+  return dayjs().isSame(time, 'year') ? formatDate(time) : `${formatDate(time)} ${dayjs(time).year()}`
+}
+
 export function describeSchedule (rules) {
+  const start = `${formatDateWithYear(rules.starts_at)}, ${formatTime(rules.starts_at)}`
   const formatEnd = dayjs(rules.ends_at).isSame(rules.starts_at, 'day') ? formatTime : formatDateTime
-  return `${formatDateTime(rules.starts_at)} to ${formatEnd(rules.ends_at)}`
+  return `${start} to ${formatEnd(rules.ends_at)}`
 }
 
 /** A saved event has `reveal_at`, which Reveal now can bring forward. */
