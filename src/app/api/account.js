@@ -30,6 +30,6 @@ export function useSignOut () {
 }
 
 export function useDeleteAccount () {
-  const { client, endSession } = useSession()
-  return useMutation({ mutationFn: () => client.delete('/me'), onSuccess: endSession })
+  const { deleteAccount } = useSession()
+  return useMutation({ mutationFn: deleteAccount })
 }

@@ -3,7 +3,7 @@ import { useQueryClient } from '@tanstack/react-query'
 import { Image } from 'expo-image'
 import { createContext, useContext, useEffect, useMemo, useState } from 'react'
 
-import { showInfo } from '#app/components/common/flash-messages.jsx'
+import { showInfo, showSuccess } from '#app/components/common/flash-messages.jsx'
 import { useListener } from '#app/hooks/use-listener.js'
 import { useServices } from '#app/hooks/use-services.js'
 import { createServerClock } from '#shared/clock.js'
@@ -20,6 +20,7 @@ function createSessionValue ({ session, setSession, serverUrl, queryClient, pers
   const clock = createServerClock()
   const signOutListeners = new Set()
   let isActive = Boolean(session)
+  let isDeletingAccount = false
 
   async function startSession (newSession) {
     await writeSession(newSession)
@@ -41,6 +42,19 @@ function createSessionValue ({ session, setSession, serverUrl, queryClient, pers
     ])
   }
 
+  // Other requests can get their 401 before this one's response, so they must not end the session.
+  async function deleteAccount () {
+    isDeletingAccount = true
+    try {
+      await client.delete('/me')
+    } catch (error) {
+      isDeletingAccount = false
+      return handleRequestError(error)
+    }
+    showSuccess('Your account and everything in it is deleted.')
+    await endSession()
+  }
+
   function synchronizeClock (response) {
     const serverTime = response.data?.server_time ?? response.data?.events?.[0]?.server_time
     if (serverTime) clock.synchronize(serverTime)
@@ -48,7 +62,7 @@ function createSessionValue ({ session, setSession, serverUrl, queryClient, pers
   }
 
   async function handleRequestError (error) {
-    if (isActive && error.response?.status === 401) {
+    if (isActive && !isDeletingAccount && error.response?.status === 401) {
       showInfo('You were signed out. Sign in again to see your events.')
       await endSession()
     }
@@ -56,7 +70,7 @@ function createSessionValue ({ session, setSession, serverUrl, queryClient, pers
   }
 
   client.interceptors.response.use(synchronizeClock, handleRequestError)
-  return { token, host, headers, client, clock, signOutListeners, startSession, endSession }
+  return { token, host, headers, client, clock, signOutListeners, startSession, endSession, deleteAccount }
 }
 
 export function SessionProvider ({ persister, children }) {
