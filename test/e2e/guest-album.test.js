@@ -7,6 +7,9 @@ import {
 } from './support/guest-driver.js'
 import { openLargeAlbum, openLiveEvent, openRevealedEvent } from './support/guest-scenes.js'
 
+// Scrolling at every frame would load thumbnails all the way down, and starve the 20 page requests.
+const LARGE_ALBUM_WAIT_OPTIONS = { polling: 1000, timeout: 120_000 }
+
 async function listTakers (page) {
   const labels = await getAlbumPhotos(page).evaluateAll(tiles => tiles.map(tile => tile.ariaLabel))
   return labels.map(label => /by (.+),/.exec(label)[1])
@@ -65,7 +68,7 @@ test('renders fewer than 60 tiles at the end of 9,600 photos', async t => {
   await page.waitForFunction(() => {
     window.scrollTo(0, document.body.scrollHeight)
     return document.querySelector('[aria-label^="Photo 9600 by"]')
-  })
+  }, null, LARGE_ALBUM_WAIT_OPTIONS)
 
   const tileCount = await getAlbumPhotos(page).count()
   assert.ok(tileCount < 60, `tileCount is ${tileCount}`)

@@ -144,6 +144,24 @@ test('offers no Save for a refused shot before reveal_at', async t => {
   assert.equal(await page.getByRole('button', { name: 'Save' }).count(), 0)
 })
 
+test('offers a removed guest Save for a refused shot once the host has revealed early', async t => {
+  const environment = await createEnvironment(t)
+  const { server } = environment
+  const { event, guest, page } = await openLiveEvent(environment, { rules: { reveal_mode: 'at_end' } })
+  await waitForShutter(page)
+  await page.context().setOffline(true)
+  await takeShot(page)
+  await server.removeGuest(event, guest)
+  await page.context().setOffline(false)
+  await page.getByText('The host removed you before it was sent.').waitFor()
+
+  await server.endEvent(event)
+  await page.reload()
+  await page.getByRole('button', { name: 'Save' }).waitFor()
+
+  assert.ok(await page.getByRole('heading', { name: 'The host removed you' }).isVisible())
+})
+
 test('saves a refused shot at full size after reveal_at', async t => {
   const page = await openRefusedShot(await createEnvironment(t), { reveal_mode: 'at_end' })
 

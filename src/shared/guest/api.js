@@ -38,6 +38,14 @@ export function createGuestApi ({ joinCode, transport }) {
 
     getInvitation: () => sendRequest({ method: 'GET', path: invitationPath, resultField: 'event' }),
 
+    // Sent without the device token, so it also answers a removed guest.
+    getPublicInvitation: () => sendRequest({
+      method: 'GET',
+      path: invitationPath,
+      isAnonymous: true,
+      resultField: 'event'
+    }),
+
     joinEvent: displayName => sendRequest({
       method: 'POST',
       path: `${invitationPath}/guests`,

@@ -48,11 +48,23 @@ export function createInvitationStore ({ api, storage, serverClock, clock, rando
     }
   }
 
+  // A removed guest can save refused shots from reveal_at, which the host can still move.
+  async function refreshCachedEvent (isCurrent) {
+    const publicInvitation = await api.getPublicInvitation().catch(() => null)
+    const { invitation } = store.getSnapshot()
+    if (!isCurrent() || !invitation || !publicInvitation) return
+    updateAndCache({ invitation: { ...invitation, event: publicInvitation.event } })
+  }
+
   async function fetchInvitationAndRoll (isCurrent) {
     const requestTime = clock.now()
     const { invitation, accessError } = await fetchInvitation()
     if (!isCurrent()) return
-    if (accessError) return updateAndCache({ accessError, roll: EMPTY_ROLL, hasFailed: false })
+    if (accessError) {
+      updateAndCache({ accessError, roll: EMPTY_ROLL, hasFailed: false })
+      if (accessError === 'guest_removed') await refreshCachedEvent(isCurrent)
+      return
+    }
 
     // A response that outlived its timeout waited in a suspended page, so its server_time is stale.
     if (clock.now() - requestTime <= REQUEST_TIMEOUT_MS) serverClock.synchronize(invitation.server_time)

@@ -1,6 +1,7 @@
 // One guest's session at one event. The page and the app render its snapshot and hand in:
 //   storage     readValue, writeValue, listShots, writeShot, readImage, writeImage, deleteImage
-//   transport   request({ method, path, json, image, timeoutMs }) → { status, body, retryAfterSeconds }
+//   transport   request({ method, path, json, image, timeoutMs, isAnonymous })
+//               → { status, body, retryAfterSeconds }
 //   openStream  ({ path, onEvent, onError }) → close
 //   tabs        runExclusive(name, task), notifyChange, subscribe; only where tabs share the storage
 

@@ -6,12 +6,13 @@ function buildContent ({ json, image }) {
 
 export const fetchTransport = {
   // The timeout also covers the response's body, which can stall after the headers have arrived.
-  async request ({ method, path, json, image, timeoutMs }) {
+  async request ({ method, path, json, image, timeoutMs, isAnonymous }) {
     const controller = new AbortController()
     const timer = setTimeout(() => controller.abort(), timeoutMs)
     try {
       const content = buildContent({ json, image })
-      const response = await fetch(path, { method, signal: controller.signal, ...content })
+      const credentials = isAnonymous ? 'omit' : 'same-origin'
+      const response = await fetch(path, { method, credentials, signal: controller.signal, ...content })
       return {
         status: response.status,
         body: await response.json().catch(() => null),

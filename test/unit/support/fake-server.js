@@ -96,9 +96,9 @@ export function createFakeServer ({ clock, event: eventFields, isJoined }) {
     return { status: 200, body: { guest: getGuest() } }
   }
 
-  function handleRequest ({ method, path, json, image }) {
+  function handleRequest ({ method, path, json, image, isAnonymous }) {
     if (server.accessError === 'not_found') return buildError(404, 'not_found')
-    if (server.accessError) return buildError(403, server.accessError)
+    if (server.accessError && !isAnonymous) return buildError(403, server.accessError)
     const { pathname, searchParams } = new URL(path, 'http://localhost')
     const query = Object.fromEntries(searchParams)
     const routes = {
