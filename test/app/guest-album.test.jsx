@@ -192,6 +192,16 @@ describe('a refused shot', () => {
     expect(screen.queryByRole('button', { name: 'Save to Photos' })).toBeNull()
   })
 
+  test('can be saved by a removed guest once the host has revealed early', async () => {
+    const { event } = await openWithRefusedShot()
+
+    await server.revealEvent(event)
+    await phone.setAppState('background')
+    await phone.setAppState('active')
+
+    expect(await findButton('Save to Photos')).toBeOnTheScreen()
+  })
+
   test('can be saved once reveal_at has passed', async () => {
     const { user, services } = await openAsGuest(server)
     await findShutter()

@@ -10,9 +10,11 @@ function decodeBase64 (base64) {
 }
 
 export function createGuestTransport ({ serverUrl, headers }) {
-  const client = createApiClient({ serverUrl, headers })
+  const deviceClient = createApiClient({ serverUrl, headers })
+  const anonymousClient = createApiClient({ serverUrl })
 
-  async function request ({ method, path, json, image, timeoutMs }) {
+  async function request ({ method, path, json, image, timeoutMs, isAnonymous }) {
+    const client = isAnonymous ? anonymousClient : deviceClient
     const response = await client.request({
       method,
       url: path,

@@ -30,3 +30,9 @@ export function describeFinishedRoll ({ event, pendingCount, albumAccess }, now)
   if (albumAccess === 'open') return `${progress} Go and see how they came out.`
   return `${progress} They develop ${formatDateTimePhrase(event.reveal_at, now)}.`
 }
+
+export function describeRefusedShots ({ canSaveRefused, event }, now) {
+  if (canSaveRefused) return 'Kept on this phone, ready to save.'
+  if (!event) return 'Kept on this phone.'
+  return `Kept on this phone, ready to save ${formatDateTimePhrase(event.reveal_at, now)}.`
+}

@@ -8,17 +8,12 @@ import { FramedSection } from '#app/components/common/framed-section.jsx'
 import { Text } from '#app/components/common/text.jsx'
 import { useServices } from '#app/hooks/use-services.js'
 import { createThemedStyles } from '#app/styles/theme.jsx'
+import { describeRefusedShots } from '#shared/guest/wording.js'
 import { getRefusalMessage } from '#shared/messages.js'
-import { formatDateTime, formatDateTimePhrase } from '#shared/time-format.js'
+import { formatDateTime } from '#shared/time-format.js'
 import { sizes, spacing } from '#shared/tokens.js'
 
 import { ShotPicture } from './shot-picture.jsx'
-
-function describeAvailability ({ canSaveRefused, event, now }) {
-  if (canSaveRefused) return 'They stayed on this phone. Save the ones you want.'
-  if (!event) return 'They stay on this phone.'
-  return `They stay on this phone. You can save them ${formatDateTimePhrase(event.reveal_at, now)}.`
-}
 
 /** The shots that the server refused. They stay on the phone, and can be saved after the reveal. */
 export function RefusedShots ({ session, snapshot: { refusedTiles, canSaveRefused, event } }) {
@@ -28,7 +23,7 @@ export function RefusedShots ({ session, snapshot: { refusedTiles, canSaveRefuse
   return (
     <FramedSection title='Not in the album'>
       <Text variant='secondary' style={styles.note}>
-        {describeAvailability({ canSaveRefused, event, now: session.now() })}
+        {describeRefusedShots({ canSaveRefused, event }, session.now())}
       </Text>
       {refusedTiles.map(shot => (
         <View key={shot.clientId} style={styles.row}>

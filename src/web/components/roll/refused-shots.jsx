@@ -1,8 +1,9 @@
 import './refused-shots.css'
 import { mdiTrayArrowDown } from '@mdi/js'
 
+import { describeRefusedShots } from '#shared/guest/wording.js'
 import { getRefusalMessage } from '#shared/messages.js'
-import { formatDateTime, formatDateTimePhrase } from '#shared/time-format.js'
+import { formatDateTime } from '#shared/time-format.js'
 import { createPhotoFile, savePhoto } from '#web/browser/save-photo.js'
 import { Action } from '#web/components/common/action-row.jsx'
 import { ErrorNotice } from '#web/components/common/error-notice.jsx'
@@ -38,11 +39,7 @@ export function RefusedShots () {
         ))}
       </ul>
       {save.status === 'error' && <ErrorNotice code={save.errorCode} />}
-      {!canSaveRefused && event && (
-        <p class='hint'>
-          Kept on this phone, ready to save {formatDateTimePhrase(event.reveal_at, session.now())}.
-        </p>
-      )}
+      <p class='hint'>{describeRefusedShots({ canSaveRefused, event }, session.now())}</p>
     </section>
   )
 }
