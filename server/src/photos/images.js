@@ -26,19 +26,18 @@ function fitInside (size) {
   return { width: size, height: size, fit: 'inside', withoutEnlargement: true }
 }
 
-/** One shrink-on-load decode, which also proves that the image data is intact. */
+/**
+ * One shrink-on-load decode, which also proves that the image data is intact. The blurred image is
+ * made from the thumbnail, as a buffer of raw pixels would make V8 collect garbage more often.
+ */
 export async function createDerivatives (jpeg) {
-  const { data, info } = await sharp(jpeg, { autoOrient: true })
+  const thumbnail = await sharp(jpeg, { autoOrient: true })
     .resize(fitInside(THUMBNAIL_SIZE))
-    .raw()
-    .toBuffer({ resolveWithObject: true })
+    .jpeg({ quality: THUMBNAIL_QUALITY })
+    .toBuffer()
     .catch(error => { throw createInvalidImageError(error.message.split('\n')[0]) })
-  const raw = { width: info.width, height: info.height, channels: info.channels }
-
-  return {
-    thumbnail: await sharp(data, { raw }).jpeg({ quality: THUMBNAIL_QUALITY }).toBuffer(),
-    blurred: await sharp(data, { raw }).resize(fitInside(BLURRED_SIZE)).blur(BLUR_SIGMA).jpeg().toBuffer()
-  }
+  const blurred = await sharp(thumbnail).resize(fitInside(BLURRED_SIZE)).blur(BLUR_SIGMA).jpeg().toBuffer()
+  return { thumbnail, blurred }
 }
 
 /** Resolves to `{ images, width, height }`, where `images` has one buffer for each image size. */
