@@ -3,6 +3,7 @@ import { test } from 'node:test'
 
 import { MINUTE_MS, SECOND_MS } from '#shared/time-format.js'
 
+import { waitUntil } from '../../server/test/support/wait-until.js'
 import { dragFingers } from './support/album-driver.js'
 import { openDashboard, openRuleSection, pressButton, waitForText } from './support/app-driver.js'
 import { createEnvironment } from './support/environment.js'
@@ -75,9 +76,9 @@ test('a sheet taller than the screen scrolls to its buttons', async t => {
   const contextOptions = { viewport: { width: 320, height: 480 } }
   const app = await openDashboard({ openApp, event: await server.createEvent(), contextOptions })
   await openRuleSection(app, 'Looks')
-  await app.getByRole('checkbox', { name: 'B&W' }).hover()
+  await waitUntil(async () => (await app.getByRole('dialog', { name: 'Looks' }).boundingBox()).y < 40)
 
-  await dragFingers(app, [{ from: [160, 450], to: [160, 80] }])
+  await dragFingers(app, [{ from: [160, 400], to: [160, 80] }])
 
   const { y, height } = await app.getByRole('button', { name: 'Save' }).boundingBox()
   assert.ok(y + height <= 480, `Save ends at ${y + height}`)
