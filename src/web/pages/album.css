@@ -26,3 +26,7 @@
 .album-skeleton .skeleton {
   aspect-ratio: 3 / 4;
 }
+
+.album .page-content > .action-row {
+  max-width: 520px;
+}
