@@ -6,6 +6,7 @@ import { showInfo } from '#app/components/common/flash-messages.jsx'
 import { createFakeBilling } from '#dev/fakes/billing.js'
 import { createFakeServices } from '#dev/fakes/services.js'
 import { createFakeSharing } from '#dev/fakes/sharing.js'
+import { emulateFontScale } from '#dev/font-scale.js'
 
 const PHONE_INSETS = { top: 47, right: 0, bottom: 34, left: 0 }
 
@@ -39,6 +40,7 @@ async function shareInBrowser ({ files, url, path }) {
 export async function createPreviewApp (parameters) {
   const serverUrl = parameters.get('server') ?? process.env.EXPO_PUBLIC_SERVER_URL
   if (parameters.has('token')) await storeSession({ serverUrl, token: parameters.get('token') })
+  if (parameters.has('fontScale')) emulateFontScale(Number(parameters.get('fontScale')))
 
   const services = {
     ...createFakeServices({ serverUrl }),

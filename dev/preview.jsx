@@ -1,7 +1,7 @@
 // The phone app in a browser, with fakes for its native services.
 //
 // Query parameters: `server` (the API's origin), `path` (the first route), `token` (a session to
-// start with) and `insets=1` (a phone's safe areas).
+// start with), `insets=1` (a phone's safe areas) and `fontScale` (the system text size, such as 2).
 import iconFont from '@react-native-vector-icons/material-design-icons/fonts/MaterialDesignIcons.ttf'
 import { LoadSkiaWeb } from '@shopify/react-native-skia/lib/module/web/index.js'
 import canvasKitUrl from 'canvaskit-wasm/bin/full/canvaskit.wasm'
