@@ -9,7 +9,7 @@ info:
     400 `validation_failed`, missing or bad credentials 401 `unauthorized`, an unknown resource or
     another host's 404 `not_found`, an action in the wrong state 409 `invalid_state`, and a rate
     limit 429 `rate_limited` with `Retry-After`. A request with a host session is the host's, also
-    when it carries a device token.
+    when it carries a device token. A request that prefers `text/html` gets its error as a page.
 servers:
   - url: /
 security:
@@ -272,7 +272,7 @@ paths:
       responses:
         '200': { $ref: '#/components/responses/Page' }
         '404': { $ref: '#/components/responses/Page' }
-        default: { $ref: '#/components/responses/Error' }
+        default: { $ref: '#/components/responses/ErrorOrPage' }
   /invitations/{join_code}:
     parameters:
       - $ref: '#/components/parameters/JoinCode'
@@ -361,7 +361,7 @@ paths:
           description: The entry.
           content:
             text/calendar: {}
-        default: { $ref: '#/components/responses/Error' }
+        default: { $ref: '#/components/responses/ErrorOrPage' }
   /invitations/{join_code}/stream:
     parameters:
       - $ref: '#/components/parameters/JoinCode'
@@ -545,12 +545,7 @@ paths:
         '200': { $ref: '#/components/responses/Archive' }
         '206': { $ref: '#/components/responses/Archive' }
         '304': { $ref: '#/components/responses/NotModified' }
-        default:
-          description: A refusal or a failure.
-          content:
-            application/json:
-              schema: { $ref: '#/components/schemas/Error' }
-            text/html: {}
+        default: { $ref: '#/components/responses/ErrorOrPage' }
     head:
       operationId: probeExport
       summary: The headers of the download, which download managers ask for first
@@ -789,6 +784,12 @@ components:
       content:
         application/json:
           schema: { $ref: '#/components/schemas/Error' }
+    ErrorOrPage:
+      description: A refusal or a failure, at an address that people open in a browser.
+      content:
+        application/json:
+          schema: { $ref: '#/components/schemas/Error' }
+        text/html: {}
     Event:
       description: The event.
       content:

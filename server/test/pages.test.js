@@ -8,6 +8,7 @@ import ICAL from 'ical.js'
 
 import { shareTestServer, startServerForTest } from '#test/support/test-server.js'
 
+const BROWSER_HEADERS = { Accept: 'text/html,application/xhtml+xml,*/*;q=0.8' }
 const FINGERPRINT = Array(32).fill('ab').join(':')
 
 const pageDirectory = await fs.mkdtemp(path.join(os.tmpdir(), 'unspool-page-'))
@@ -84,6 +85,24 @@ test('the join link is a 503 that names the setting when the guest page is not b
   assert.equal(status, 503)
   assert.match(body.error.message, /^GUEST_PAGE_DIRECTORY/)
 })
+
+test('a browser gets a page with a retry when the join link fails', async t => {
+  const settings = { GUEST_PAGE_DIRECTORY: path.join(pageDirectory, 'missing') }
+  const isolatedServer = await startServerForTest(t, { settings })
+
+  const { status, body } = await isolatedServer.request(null, 'GET', '/j/2222222222', { headers: BROWSER_HEADERS })
+
+  assert.equal(status, 503)
+  assert.match(body, /<a class="button" href="">Try again/)
+})
+
+for (const path of ['/7KQ2MXD94R', '/invitations/2222222222/reveal.ics', '/exports/cut-short']) {
+  test(`a browser gets a 404 page at ${path}`, async () => {
+    const { status, body } = await getPage(path, { headers: BROWSER_HEADERS })
+    assert.equal(status, 404)
+    assert.match(body, /<h1>This link doesn’t work/)
+  })
+}
 
 const TYPED_CODES = [
   ' 7kq2-mxd 94r ', 'https://unspool.example/j/7KQ2MXD94R/', 'https://unspool.example/j/7KQ2MXD94R?ref=chat'

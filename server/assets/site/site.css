@@ -68,18 +68,21 @@ footer a { color: var(--textSecondary); font-size: 0.8125rem; line-height: 44px;
 
 form { max-width: 26rem; margin: 24px 0 16px; }
 label { display: block; margin-bottom: 8px; color: var(--textSecondary); font-size: 0.6875rem; letter-spacing: 0.06em; text-transform: uppercase; }
-input, button { display: block; width: 100%; min-height: 50px; padding: 13px 16px; border: 1px solid var(--text); border-radius: 0; font: inherit; }
+input, button, .button { display: block; width: 100%; min-height: 50px; padding: 13px 16px; border: 1px solid var(--text); border-radius: 0; font: inherit; }
 input { margin-bottom: 12px; background: var(--paper); color: inherit; font-size: 1.0625rem; }
 
-button {
+button, .button {
   border-color: transparent;
   background: var(--accent);
   color: var(--accentForeground);
   font-weight: 600;
   letter-spacing: 0.04em;
+  text-align: center;
+  text-decoration: none;
   text-transform: uppercase;
   cursor: pointer;
 }
-button:active, button:disabled { opacity: 0.7; }
+.button { max-width: 26rem; margin-top: 24px; }
+button:active, button:disabled, .button:active { opacity: 0.7; }
 button.destructive { background: var(--error); color: var(--paper); }
 [role='alert'] { color: var(--error); }

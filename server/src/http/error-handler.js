@@ -1,5 +1,6 @@
 import { ApiError, createNotFoundError } from '#src/errors.js'
 import { discardBody } from '#src/http/request-body.js'
+import { renderErrorPage } from '#src/pages/site/error.js'
 
 const RETRY_AFTER_SECONDS = 5
 
@@ -59,5 +60,8 @@ export async function handleError (error, request, response, next) {
 
   for (const name of FILE_HEADERS) response.removeHeader(name)
   if (retryAfterSeconds) response.set('Retry-After', String(retryAfterSeconds))
-  response.status(status).set('Cache-Control', 'no-store').json({ error: { code, message } })
+  response.status(status).set('Cache-Control', 'no-store')
+  const isBrowserNavigation = request.accepts(['json', 'html']) === 'html'
+  if (isBrowserNavigation) response.send(renderErrorPage(status))
+  else response.json({ error: { code, message } })
 }

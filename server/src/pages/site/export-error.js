@@ -1,7 +1,6 @@
 // What a person sees at a download link that has no file to give.
 
-import { html } from '#src/html.js'
-import { renderSitePage } from '#src/pages/site-layout.js'
+import { renderMessagePage } from '#src/pages/site/error.js'
 
 export const EXPORT_ERROR_MESSAGES = {
   export_building: {
@@ -23,20 +22,9 @@ export const EXPORT_ERROR_MESSAGES = {
   album_empty: {
     title: 'This album is empty',
     text: 'There are no photos in it to download.'
-  },
-  not_found: {
-    title: 'This link doesn’t work',
-    text: 'Check that you copied all of it, or ask the host to send it again.'
   }
 }
 
 export function renderExportErrorPage (code) {
-  const { title, text } = EXPORT_ERROR_MESSAGES[code]
-  return renderSitePage({
-    title,
-    body: html`
-      <div class="film" aria-hidden="true"><div></div><div></div><div></div><div></div></div>
-      <h1>${title}</h1>
-      <p class="lead">${text}</p>`
-  })
+  return renderMessagePage(EXPORT_ERROR_MESSAGES[code])
 }
