@@ -2,10 +2,12 @@ import { describe, expect, test } from '@jest/globals'
 import { screen, waitFor } from '@testing-library/react-native'
 import { Linking } from 'react-native'
 
+import { createGuestStorage } from '#app/guest/guest-storage.js'
+import { createFakeFiles } from '#dev/fakes/files.js'
 import { HOUR_MS } from '#shared/time-format.js'
 
 import { findButton, findHeading, pressButton } from './support/controls.js'
-import { findShutter, openAsGuest, takeShot } from './support/guest.js'
+import { findShutter, openAsGuest, openInvitation, takeShot } from './support/guest.js'
 import { network } from './support/network.js'
 import { phone } from './support/phone.js'
 import { getImageSources } from './support/render-app.jsx'
@@ -190,6 +192,21 @@ describe('a refused shot', () => {
     await openWithRefusedShot()
 
     expect(screen.queryByRole('button', { name: 'Save to Photos' })).toBeNull()
+  })
+
+  test('is listed without a date for saving when its deleted event is not cached', async () => {
+    const joinCode = '7KQ2MXD94R'
+    await createGuestStorage({ joinCode, files: createFakeFiles() }).writeShot({
+      clientId: 'shot',
+      status: 'refused',
+      refusalCode: 'not_found',
+      takenAt: '2027-06-19T18:00:00.000Z',
+      tile: 'data:image/jpeg;base64,AAAA'
+    })
+
+    await openInvitation({ join_code: joinCode })
+
+    expect(await screen.findByText('Kept on this phone.')).toBeOnTheScreen()
   })
 
   test('can be saved by a removed guest once the host has revealed early', async () => {

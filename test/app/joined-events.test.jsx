@@ -85,3 +85,19 @@ test('offers no removal of a past event while a shot is unsent', async () => {
   await findButton('Picos weekend, The album is ready · 1 pending')
   expect(screen.queryByRole('button', { name: /^Remove/ })).toBeNull()
 })
+
+test('a roll with a refused shot leaves the list after a warning that the shot is deleted', async () => {
+  const { event, user } = await openAsGuest(server, { name: 'Picos weekend' })
+  network.intercept(/PUT /, { status: 409, body: { error: { code: 'event_ended' } } })
+  await pressButton(user, 'Take photo')
+  await screen.findByText('1 not sent')
+  await server.revealEvent(event)
+  await findButton('Save to Photos')
+  await pressButton(user, 'Back')
+  await pressButton(user, 'Remove Picos weekend')
+  await screen.findByText(/deletes 1 shot that never reached the album/)
+
+  await pressButton(user, 'Remove and delete')
+
+  await waitFor(() => expect(screen.queryByText('Your rolls')).toBeNull())
+})

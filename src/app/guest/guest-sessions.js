@@ -24,8 +24,10 @@ function isSessionRetained (session) {
   return hasUnsentShots(snapshot) || (snapshot.guest !== null && !CLOSED_SCREENS.includes(snapshot.screen))
 }
 
-function isRemovable (snapshot) {
-  return PAST_EVENT_SCREENS.includes(snapshot.screen) && !hasUnsentShots(snapshot)
+// Removal deletes the refused shots, so it waits until the guest can save them.
+function isRemovable ({ screen, pendingCount, refusedTiles, canSaveRefused }) {
+  return PAST_EVENT_SCREENS.includes(screen) && pendingCount === 0 &&
+    (refusedTiles.length === 0 || canSaveRefused)
 }
 
 /**
@@ -159,10 +161,15 @@ export function createGuestSessions ({ serverUrl, files, telemetry }) {
       return { session, close }
     },
 
-    /** Forgets a past event on this phone. The device token stays, so its link restores the roll. */
+    /**
+     * Forgets a past event on this phone, and deletes its refused shots. The device token stays, so
+     * the event's link restores the roll.
+     */
     async remove (joinCode) {
-      if (!getJoinedEvent(joinCode).canRemove) throw new Error('the event is live or has unsent shots')
-      await createGuestStorage({ joinCode, files }).clear()
+      const { canRemove, snapshot } = getJoinedEvent(joinCode)
+      if (!canRemove) throw new Error('the event is live or has unsent shots')
+      const refusedClientIds = snapshot.refusedTiles.map(tile => tile.clientId)
+      await createGuestStorage({ joinCode, files }).clear({ refusedClientIds })
       discardSession(joinCode)
     }
   }

@@ -32,9 +32,12 @@ export function createGuestStorage ({ joinCode, files }) {
     writeImage: (clientId, base64) => files.writeBase64({ path: getImagePath(clientId), base64 }),
     deleteImage: clientId => files.deleteFile(getImagePath(clientId)),
 
-    // Checks storage itself: a session whose read failed does not know of every unsent shot.
-    async clear () {
-      const unsentCount = (await listShots()).filter(shot => shot.status !== 'sent').length
+    // Rejects for an unsent shot that is not in `refusedClientIds`: a session whose read failed does
+    // not know of every shot.
+    async clear ({ refusedClientIds = [] } = {}) {
+      const unsentCount = (await listShots())
+        .filter(shot => shot.status !== 'sent' && !refusedClientIds.includes(shot.clientId))
+        .length
       if (unsentCount > 0) throw new Error(`cannot clear the storage of ${unsentCount} unsent shots`)
       await AsyncStorage.multiRemove(await listKeys(eventPrefix))
       await files.deleteFile(imageDirectory)

@@ -42,3 +42,10 @@ test('clear rejects and keeps a stored shot that is pending', async () => {
 
   expect(await storage.listShots()).toHaveLength(1)
 })
+
+test('clear rejects for a refused shot that is not in refusedClientIds', async () => {
+  const storage = createStorage()
+  await storage.writeShot({ clientId: 'unlisted', status: 'refused' })
+
+  await expect(storage.clear({ refusedClientIds: ['listed'] })).rejects.toThrow('unsent')
+})

@@ -4,11 +4,16 @@ import { useState } from 'react'
 import { ConfirmSheet } from '#app/components/common/confirm-sheet.jsx'
 import { FramedSection } from '#app/components/common/framed-section.jsx'
 import { useJoinedEvents, useRemoveJoinedEvent } from '#app/guest/guest-sessions-provider.jsx'
+import { formatCount } from '#shared/count-format.js'
 
 import { JoinedEventRow } from './joined-event-row.jsx'
 
-function describeRemoval ({ event, screen }) {
+function describeRemoval ({ event, screen, refusedTiles }) {
   const removal = `“${event.name}” leaves this list.`
+  if (refusedTiles.length > 0) {
+    return `${removal} That deletes ${formatCount(refusedTiles.length, 'shot')} that never reached ` +
+      'the album, for good. Open the roll first to save what you want to keep.'
+  }
   if (screen === 'not_found' || screen === 'removed') return removal
   return `${removal} Your photos stay in its album, and its link brings your roll back.`
 }
@@ -21,7 +26,8 @@ export function JoinedEventList () {
   const removal = useMutation({ mutationFn: useRemoveJoinedEvent(), onSuccess: closeConfirmation })
 
   function openConfirmation ({ joinCode, snapshot }) {
-    setConfirmation({ isOpen: true, joinCode, message: describeRemoval(snapshot) })
+    const isDestructive = snapshot.refusedTiles.length > 0
+    setConfirmation({ isOpen: true, joinCode, isDestructive, message: describeRemoval(snapshot) })
   }
 
   return (
@@ -42,7 +48,8 @@ export function JoinedEventList () {
         isOpen={confirmation.isOpen}
         title='Remove this roll?'
         message={confirmation.message}
-        confirmLabel='Remove from list'
+        confirmLabel={confirmation.isDestructive ? 'Remove and delete' : 'Remove from list'}
+        isDestructive={confirmation.isDestructive}
         mutation={removal}
         onConfirm={() => removal.mutate(confirmation.joinCode)}
         onClose={closeConfirmation}

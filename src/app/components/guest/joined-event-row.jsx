@@ -34,11 +34,16 @@ function getSummary ({ screen, shotsLeft, event }) {
   }
 }
 
+function describeUnsentShots ({ pendingCount, refusedTiles }) {
+  if (pendingCount > 0) return `${pendingCount} pending`
+  return refusedTiles.length > 0 ? `${refusedTiles.length} not sent` : null
+}
+
 export function JoinedEventRow ({ joinedEvent: { joinCode, snapshot, canRemove }, isFirst, onRemove }) {
   const styles = useStyles()
   const navigate = useNavigate()
   const { numeral, icon, text } = getSummary(snapshot)
-  const description = snapshot.pendingCount > 0 ? `${text} · ${snapshot.pendingCount} pending` : text
+  const description = [text, describeUnsentShots(snapshot)].filter(Boolean).join(' · ')
 
   return (
     <View style={[styles.row, !isFirst && styles.divider]}>
