@@ -10,9 +10,9 @@ export async function startMailCatcher ({ onMessage = () => {} } = {}) {
   let isAvailable = true
 
   async function receiveMessage (stream, session) {
-    const { subject, text, html } = await simpleParser(stream)
+    const { messageId, subject, text, html } = await simpleParser(stream)
     const to = session.envelope.rcptTo.map(recipient => recipient.address).join(', ')
-    const message = { to, subject, text, html }
+    const message = { messageId, to, subject, text, html }
     messages.push(message)
     onMessage(message)
   }

@@ -90,6 +90,19 @@ test('a mail that the SMTP server refuses permanently is not retried', async t =
   assert.deepEqual(listMail(event), [])
 })
 
+test('a mail that is sent again after a lost acknowledgement has the same Message-ID', async t => {
+  const { send } = server.services.mailer
+  const sendAndTimeOut = mail => send(mail).then(() => { throw new Error('timeout after DATA') })
+  t.mock.method(server.services.mailer, 'send', sendAndTimeOut, { times: 1 })
+  const event = await revealWithPhotos()
+
+  server.clock.advance(MINUTE_MS)
+  await server.worker.runOnce()
+
+  const expectedId = `<album-ready.${event.id}@127.0.0.1>`
+  assert.deepEqual(listMail(event).map(mail => mail.messageId), [expectedId, expectedId])
+})
+
 test('the push names the event and its photo count', async () => {
   const event = await revealWithPhotos()
   assert.deepEqual(listPushes(event), [{

@@ -62,6 +62,8 @@ export async function renderAlbumReadyMail ({ config, storage }, { event, coverP
   const downloadNote = event.photo_count > 0 ? DOWNLOAD_NOTE : ''
 
   return {
+    // A crash or a timeout after the SMTP server has the mail repeats it. Mailboxes merge by this id.
+    messageId: `<album-ready.${event.id}@${new URL(config.publicUrl).hostname}>`,
     subject: `${ALBUM_READY_TITLE}: ${event.name}`,
     text: `${summary}\n\nOpen the album: ${albumUrl}\n\n${downloadNote}`,
     attachments,
