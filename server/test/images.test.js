@@ -5,6 +5,7 @@ import exifr from 'exifr'
 import sharp from 'sharp'
 
 import { readSamplePhoto } from '#dev/sample-photos.js'
+import { assertError } from '#test/support/assertions.js'
 import { createPhoneJpeg, createSolidJpeg, decodePixels } from '#test/support/images.js'
 import { shareTestServer } from '#test/support/test-server.js'
 
@@ -142,4 +143,18 @@ test('accepts padding between two segments', async () => {
   const { original } = await uploadAndDownload(Buffer.concat(parts))
 
   assert.ok((await decodePixels(original)).equals(await decodePixels(image)))
+})
+
+test('returns 422 for an oversized arithmetic-coded frame that a small baseline header follows', async () => {
+  const jpeg = await sharp(await readSamplePhoto('cat')).jpeg().toBuffer()
+  const frameOffset = jpeg.indexOf('ffc0', 'hex')
+  const smallHeader = jpeg.subarray(frameOffset, frameOffset + 2 + jpeg.readUInt16BE(frameOffset + 2))
+  const image = Buffer.concat([jpeg.subarray(0, -2), smallHeader, jpeg.subarray(-2)])
+  // The first header becomes that of an arithmetic-coded frame of 8192 × 8192.
+  image.write('c900110820002000', frameOffset + 1, 'hex')
+  const guest = await server.joinGuest(await server.createEvent())
+
+  const response = await server.uploadPhoto(guest, { image })
+
+  assertError(response, 422, 'invalid_image')
 })

@@ -19,6 +19,8 @@ const MARKERS = {
 const PROGRESSIVE_FRAME_MARKER = 0xc2
 // Baseline, extended and progressive: the frame types that browsers and phones display.
 const FRAME_MARKERS = [0xc0, 0xc1, PROGRESSIVE_FRAME_MARKER]
+// Lossless, hierarchical and arithmetic-coded frames.
+const UNSUPPORTED_FRAME_MARKERS = [0xc3, 0xc5, 0xc6, 0xc7, 0xc9, 0xca, 0xcb, 0xcd, 0xce, 0xcf]
 const FRAME_HEADER_BYTES = 6
 const SEGMENT_HEADER_BYTES = 4
 // The last bytes of a scan header, which have this one valid value unless the frame is progressive.
@@ -86,6 +88,10 @@ function isImageSegment (segment) {
 }
 
 function readFrameSize (segments) {
+  // sharp would decode such a frame, whose size the pixel limit has not checked.
+  if (segments.some(segment => UNSUPPORTED_FRAME_MARKERS.includes(segment.marker))) {
+    throw createInvalidImageError('it has a lossless, hierarchical or arithmetic-coded frame')
+  }
   const frame = segments.find(segment => FRAME_MARKERS.includes(segment.marker))
   if (!frame || frame.payload.length < FRAME_HEADER_BYTES) {
     throw createInvalidImageError('it has no baseline or progressive frame')
