@@ -4,11 +4,18 @@ import { createConnectionOptions } from '#src/database.js'
 
 const UNKNOWN_DATABASE = '3D000'
 const MAINTENANCE_DATABASE = 'postgres'
+const DEVELOPMENT_DATABASE = 'unspool_dev'
 
 export function replaceDatabaseName (databaseUrl, name) {
   const url = new URL(databaseUrl)
   url.pathname = `/${name}`
   return url.href
+}
+
+/** Given no database name, PostgreSQL would open the role's own database, such as `postgres`. */
+export function resolveDevelopmentDatabaseUrl (databaseUrl) {
+  const hasDatabaseName = new URL(databaseUrl).pathname.length > 1
+  return hasDatabaseName ? databaseUrl : replaceDatabaseName(databaseUrl, DEVELOPMENT_DATABASE)
 }
 
 async function runStatement (databaseUrl, sql) {

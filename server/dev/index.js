@@ -2,7 +2,7 @@
 
 import express from 'express'
 
-import { ensureDatabase } from '#dev/databases.js'
+import { ensureDatabase, resolveDevelopmentDatabaseUrl } from '#dev/databases.js'
 import { startMailCatcher } from '#dev/mail-catcher.js'
 import { allowPreviewOrigin } from '#dev/preview-cors.js'
 import { createDevRouter } from '#dev/routes.js'
@@ -20,6 +20,11 @@ import { createLogger } from '#src/logger.js'
 import { migrateDatabase } from '#src/migrations.js'
 import { createWorkerTasks } from '#src/worker/tasks.js'
 import { createWorker } from '#src/worker/worker.js'
+
+function loadDevelopmentConfig (environment) {
+  const config = loadConfig(environment)
+  return { ...config, databaseUrl: resolveDevelopmentDatabaseUrl(config.databaseUrl) }
+}
 
 async function prepareDatabase ({ databaseUrl }) {
   await ensureDatabase(databaseUrl).catch(error => exitWithMessage(
@@ -47,7 +52,7 @@ async function printAddresses ({ config, database, clock }) {
 const mailCatcher = await startMailCatcher({
   onMessage: ({ to, subject }) => console.log(`Mail to ${to}: ${subject}`)
 })
-const config = loadOrExit(environment => loadConfig({ ...environment, SMTP_URL: mailCatcher.url }))
+const config = loadOrExit(environment => loadDevelopmentConfig({ ...environment, SMTP_URL: mailCatcher.url }))
 await prepareDatabase(config)
 
 const logger = createLogger({ level: config.logLevel })

@@ -8,7 +8,7 @@ import { text } from 'node:stream/consumers'
 import { test } from 'node:test'
 import { fileURLToPath } from 'node:url'
 
-import { dropDatabase } from '#dev/databases.js'
+import { dropDatabase, resolveDevelopmentDatabaseUrl } from '#dev/databases.js'
 import { systemClock } from '#src/clock.js'
 import { createApiClient } from '#test/support/api-client.js'
 import { findFreePort } from '#test/support/server-process.js'
@@ -56,6 +56,12 @@ test('creates the database and seeds one event in each state, once', async t => 
     [['draft', false], ['live', true], ['ended', true], ['revealed', true]]
   )
 })
+
+for (const databaseUrl of ['postgres://ana@db.test:5433', 'postgres://ana@db.test:5433/']) {
+  test(`uses the database unspool_dev for ${databaseUrl}`, () => {
+    assert.equal(resolveDevelopmentDatabaseUrl(databaseUrl), 'postgres://ana@db.test:5433/unspool_dev')
+  })
+}
 
 test('exits with one line when PostgreSQL is unreachable', async () => {
   const child = forkDevEntry({ DATABASE_URL: `postgres://postgres@127.0.0.1:${await findFreePort()}/unspool` })
