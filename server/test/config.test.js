@@ -4,6 +4,7 @@ import { test } from 'node:test'
 
 import { loadConfig } from '#src/config.js'
 import { PRODUCTION_ENTRY_PATH } from '#test/support/server-process.js'
+import { startServerForTest } from '#test/support/test-server.js'
 
 const REQUIRED_SETTINGS = {
   DATABASE_URL: 'postgres://unspool@127.0.0.1/unspool',
@@ -95,4 +96,13 @@ test('the production entry exits with one line when STORAGE_DIRECTORY is a file'
 
   assert.equal(status, 1)
   assert.match(stderr, /^STORAGE_DIRECTORY is invalid: .*\n$/)
+})
+
+test('the production entry exits with one line when PORT is in use', async t => {
+  const server = await startServerForTest(t, { runsWorker: false })
+
+  const { status, stderr } = runProductionEntry({ ...server.settings, PORT: new URL(server.url).port })
+
+  assert.equal(status, 1)
+  assert.match(stderr, /^Cannot listen on HOST and PORT: .*EADDRINUSE.*\n$/)
 })
