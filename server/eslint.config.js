@@ -2,6 +2,8 @@ import neostandard from 'neostandard'
 
 // Patterns use .gitignore syntax, in which a leading `#` must be escaped.
 const DEV_AND_TEST = ['\\#bench/*', '\\#dev/*', '\\#test/*', '**/bench/**', '**/dev/**', '**/test/**']
+// A relative path could leave server/, so modules are imported as `#src/…`.
+const PARENT_DIRECTORIES = ['../*']
 
 export default [
   { ignores: ['.data/'] },
@@ -18,6 +20,8 @@ export default [
   },
   {
     files: ['src/**/*.js'],
-    rules: { 'no-restricted-imports': ['error', { patterns: [{ group: DEV_AND_TEST }] }] }
+    rules: {
+      'no-restricted-imports': ['error', { patterns: [{ group: [...DEV_AND_TEST, ...PARENT_DIRECTORIES] }] }]
+    }
   }
 ]
