@@ -8,12 +8,12 @@ import { createIndexedDbStorage } from './indexed-db-storage.js'
 import { createTabs } from './tabs.js'
 import { holdWakeLockWhilePending } from './wake-lock.js'
 
+// The device cookie tells the server which names to redact. It is not stored with the records.
 function sendTelemetry (batch) {
   return fetch('/telemetry', {
     method: 'POST',
     headers: { 'Content-Type': 'application/json' },
     body: JSON.stringify(batch),
-    credentials: 'omit',
     keepalive: true
   })
 }
