@@ -2,7 +2,7 @@
 
 const ERROR_MESSAGES = {
   400: 'Check what you typed, then try again.',
-  401: 'That code is wrong or has expired. Check it, or reload this page for a new one.',
+  401: 'That code is wrong or has expired. Check it, or start again for a new one.',
   429: 'Too many tries. Wait a few minutes, then try again.'
 }
 const DEFAULT_ERROR_MESSAGE = 'We couldn’t reach Unspool. Try again in a moment.'

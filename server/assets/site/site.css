@@ -85,4 +85,5 @@ button, .button {
 .button { max-width: 26rem; margin-top: 24px; }
 button:active, button:disabled, .button:active { opacity: 0.7; }
 button.destructive { background: var(--error); color: var(--paper); }
+.form-link { display: inline-block; font-size: 0.8125rem; line-height: 44px; }
 [role='alert'] { color: var(--error); }

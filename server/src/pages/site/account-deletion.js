@@ -19,6 +19,7 @@ export function renderAccountDeletionPage (config) {
         <label for="code">The 6-digit code we emailed you</label>
         <input id="code" name="code" inputmode="numeric" autocomplete="one-time-code" required>
         <button class="destructive">Delete everything for good</button>
+        <a class="form-link" href="">No email? Start again</a>
       </form>
       <p id="error-message" role="alert"></p>
       <p id="confirmation" class="display" role="status" hidden>

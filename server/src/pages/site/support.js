@@ -15,11 +15,12 @@ export function renderSupportPage (config) {
 
       <h2>My shots say pending</h2>
       <p>They’re saved on your phone. Keep the page open somewhere with signal and they send by
-        themselves, up to two hours after the event ends.</p>
+        themselves, up to two hours after the event ends. Later ones miss the album, but you can save
+        them from My roll after the reveal.</p>
 
       <h2>I scanned again and my roll is gone</h2>
-      <p>You’re in a different browser. Ask the host to open your name in the app and show you the
-        code that takes you back to your roll.</p>
+      <p>You’re in a different browser. In the one you joined in, open My roll and choose Switch
+        browser. Or ask the host to tap your name in their app, and scan the code they show you.</p>
 
       <h2>I paid, but the event is the same size</h2>
       <p>Open the app again while you’re online. It finishes the purchase without charging you
