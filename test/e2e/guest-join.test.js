@@ -6,7 +6,7 @@ import {
   getShotsLeft, joinAsGuest, selectLook, submitJoinForm, takeShot, waitForHeading, waitForShutter
 } from './support/guest-driver.js'
 import {
-  abortRoute, fillEvent, listGuestNames, openInvitation, openLiveEvent, openWithRoute
+  abortRoute, fillEvent, leaveRouteUnanswered, listGuestNames, openInvitation, openLiveEvent, openWithRoute
 } from './support/guest-scenes.js'
 
 test('joins by name and opens the camera with a full roll', async t => {
@@ -160,4 +160,16 @@ test('restores the same guest and counter after a reload', async t => {
   await waitForShutter(page)
 
   assert.equal(await getShotsLeft(page), 13)
+})
+
+test('shows Try again as busy while the invitation is requested again', async t => {
+  const environment = await createEnvironment(t)
+  const { join_url: url } = await environment.server.createEvent()
+  const page = await openWithRoute(environment, { url, pattern: '**/invitations/*', handler: abortRoute })
+  await waitForHeading(page, 'We can’t reach Unspool')
+  await page.route('**/invitations/*', leaveRouteUnanswered)
+
+  await page.getByRole('button', { name: 'Try again' }).click()
+
+  await page.getByRole('button', { name: 'Trying…', disabled: true }).waitFor()
 })

@@ -6,7 +6,7 @@ import {
   getAlbumPhoto, getAlbumPhotos, getRevealCovers, getShotsLeft, getShutter, openRoll, waitForHeading,
   waitForSharpAlbum, waitForShotsLeft, waitForShutter
 } from './support/guest-driver.js'
-import { openGuestBrowser, openLiveEvent, openRevealedEvent } from './support/guest-scenes.js'
+import { openGuestBrowser, openLiveEvent, openRevealedEvent, passEndOffline } from './support/guest-scenes.js'
 import { setPageHidden } from './support/scripted-camera.js'
 
 const DELAYED = { reveal_mode: 'delayed', reveal_delay_hours: 2 }
@@ -122,4 +122,14 @@ test('catches up on the reveal after a lost connection', async t => {
   await waitForSharpAlbum(page)
 
   assert.equal(await getAlbumPhotos(page).count(), 2)
+})
+
+test('says that the album needs a connection when reveal_at passes offline', async t => {
+  const { event, page } = await openLiveEvent(await createEnvironment(t), { rules: { reveal_mode: 'at_end' } })
+  await waitForShutter(page)
+  await page.context().setOffline(true)
+
+  await passEndOffline({ event, page })
+
+  await page.getByText('Opens when you’re back online').waitFor()
 })

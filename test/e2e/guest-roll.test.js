@@ -164,6 +164,7 @@ test('offers a removed guest Save for a refused shot once the host has revealed 
 
 test('saves a refused shot at full size after reveal_at', async t => {
   const page = await openRefusedShot(await createEnvironment(t), { reveal_mode: 'at_end' })
+  await page.getByRole('radio', { name: 'My roll' }).check()
 
   const downloadPromise = page.waitForEvent('download')
   await page.getByRole('button', { name: 'Save' }).click()
@@ -171,4 +172,12 @@ test('saves a refused shot at full size after reveal_at', async t => {
 
   assert.equal(format, 'jpeg')
   assert.ok(height > 512, `height is ${height}`)
+})
+
+test('points to a refused shot in the album, and lists it only under My roll', async t => {
+  const page = await openRefusedShot(await createEnvironment(t), { reveal_mode: 'at_end' })
+
+  await page.getByText('My roll has 1 shot not in the album.').waitFor()
+
+  assert.equal(await page.getByRole('region', { name: 'Not in the album' }).count(), 0)
 })

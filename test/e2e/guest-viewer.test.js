@@ -7,7 +7,10 @@ import { createEnvironment } from './support/environment.js'
 import {
   getAlbumPhoto, getViewer, openViewer, scrollToPhoto, waitForHeading, waitForViewerPosition
 } from './support/guest-driver.js'
-import { addShareSheet, openLargeAlbum, openRevealedEvent } from './support/guest-scenes.js'
+import { addShareSheet, openLargeAlbum, openRevealedEvent, USER_AGENTS } from './support/guest-scenes.js'
+
+const IPHONE = { initScript: addShareSheet, contextOptions: { userAgent: USER_AGENTS.safari } }
+const ANDROID = { initScript: addShareSheet, contextOptions: { userAgent: USER_AGENTS.chrome } }
 
 async function swipeToNextPhoto (page) {
   await dragFingers(page, [{ from: [350, 300], to: [50, 300] }])
@@ -105,7 +108,7 @@ test('closes the viewer with Back, in the same document and at the same URL', as
 
 test('opens the share sheet with only the image when a guest taps Save on an iPhone', async t => {
   const environment = await createEnvironment(t)
-  const { guest, photos, page } = await openRevealedEvent(environment, { initScript: addShareSheet })
+  const { guest, photos, page } = await openRevealedEvent(environment, IPHONE)
   const original = await environment.server.request(guest, 'GET', `/photos/${photos[0].id}/original`)
   await openViewer(page, 1)
 
@@ -119,6 +122,26 @@ test('opens the share sheet with only the image when a guest taps Save on an iPh
     files: [{ type: 'image/jpeg', size: original.body.length }],
     hadUserActivation: true
   })
+})
+
+test('downloads the image when a guest taps Save on Android, whose share sheet cannot save', async t => {
+  const { page } = await openRevealedEvent(await createEnvironment(t), ANDROID)
+  await openViewer(page, 1)
+
+  const downloadPromise = page.waitForEvent('download')
+  await page.getByRole('button', { name: 'Save' }).click()
+  await downloadPromise
+
+  assert.equal(await page.evaluate(() => window.sharedData), undefined)
+})
+
+test('opens the share sheet when a guest taps Share on Android', async t => {
+  const { page } = await openRevealedEvent(await createEnvironment(t), ANDROID)
+  await openViewer(page, 1)
+
+  await page.getByRole('button', { name: 'Share' }).click()
+
+  assert.equal(await page.evaluate(() => window.sharedData.files.length), 1)
 })
 
 test('downloads the original where there is no share sheet', async t => {

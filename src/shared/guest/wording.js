@@ -1,8 +1,12 @@
 // The sentences that the guest page and the app's guest screens share.
 
+import { formatCount } from '../count-format.js'
 import { getErrorMessage } from '../messages.js'
 import { MAX_GUEST_NAME_LENGTH } from '../names.js'
-import { formatDateTimePhrase, formatShortDateTime } from '../time-format.js'
+import { formatDateTimePhrase, formatShortDateTime, HOUR_MS } from '../time-format.js'
+
+// How long after ends_at the server accepts shots.
+const LATE_WINDOW_MS = 2 * HOUR_MS
 
 export const HOST_ONLY_NOTICE = 'Only the host will see the photos, including yours.'
 
@@ -35,4 +39,21 @@ export function describeRefusedShots ({ canSaveRefused, event }, now) {
   if (canSaveRefused) return 'Kept on this phone, ready to save.'
   if (!event) return 'Kept on this phone.'
   return `Kept on this phone, ready to save ${formatDateTimePhrase(event.reveal_at, now)}.`
+}
+
+export function describeEmptyAlbum ({ screen }) {
+  return screen === 'camera' ? 'Be the first to take one.' : 'No shots made it into this album.'
+}
+
+// `clientName` names what must stay open for shots to upload: "this page" or "Unspool".
+export function describeReconnecting ({ screen, event, pendingCount, shotsLeft }, { now, clientName }) {
+  const isLive = screen === 'camera'
+  if (pendingCount === 0) {
+    return `Reconnecting… ${isLive && shotsLeft > 0 ? 'you can keep shooting' : 'showing what we last saw'}`
+  }
+
+  const advice = `Reconnecting… keep ${clientName} open`
+  const deadline = Date.parse(event.ends_at) + LATE_WINDOW_MS
+  if (isLive || now > deadline) return advice
+  return `${advice}. Get online by ${formatShortDateTime(deadline, now)} to send ${formatCount(pendingCount, 'shot')}.`
 }

@@ -1,4 +1,5 @@
 import { padNumber } from '#shared/time-format.js'
+import { detectBrowser } from './detect-browser.js'
 
 const DOWNLOAD_URL_LIFETIME_MS = 60_000
 
@@ -24,13 +25,8 @@ export function downloadFile (file) {
   setTimeout(() => URL.revokeObjectURL(link.href), DOWNLOAD_URL_LIFETIME_MS)
 }
 
-/**
- * Opens the share sheet, the only route from a page to an iPhone's photo library, or downloads
- * `file` where there is none. Must run within the user activation of a tap.
- */
-export async function savePhoto (file) {
-  if (!canShareFiles()) return downloadFile(file)
-
+/** Must run within the user activation of a tap. Downloads `file` if the share sheet fails. */
+export async function shareFile (file) {
   try {
     // iOS omits "Save Image" when the data has a title or text beside the files.
     await navigator.share({ files: [file] })
@@ -38,4 +34,16 @@ export async function savePhoto (file) {
     const isCancelled = error.name === 'AbortError'
     if (!isCancelled) downloadFile(file)
   }
+}
+
+/**
+ * The share sheet is the only route from a page to an iPhone's photo library. Android's has no
+ * entry that saves, and its gallery shows downloads.
+ */
+export function isSavedByShareSheet () {
+  return ['ios', 'iosChrome'].includes(detectBrowser().platform) && canShareFiles()
+}
+
+export function savePhoto (file) {
+  return isSavedByShareSheet() ? shareFile(file) : downloadFile(file)
 }

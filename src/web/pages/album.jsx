@@ -1,22 +1,24 @@
 import './album.css'
+import { mdiAlertCircleOutline } from '@mdi/js'
 import { useState } from 'preact/hooks'
 
+import { formatCount } from '#shared/count-format.js'
 import { AlbumTabs } from '#web/components/album/album-tabs.jsx'
 import { EveryonePhotos } from '#web/components/album/everyone-photos.jsx'
 import { OwnPhotos } from '#web/components/album/own-photos.jsx'
 import { ReportSheet } from '#web/components/album/report-sheet.jsx'
 import { Viewer } from '#web/components/album/viewer.jsx'
+import { Notice } from '#web/components/common/notice.jsx'
 import { ConnectionBanner } from '#web/components/layout/connection-banner.jsx'
 import { PageHeading } from '#web/components/layout/page-heading.jsx'
 import { Page } from '#web/components/layout/page.jsx'
 import { BackToCameraButton } from '#web/components/roll/back-to-camera-button.jsx'
-import { RefusedShots } from '#web/components/roll/refused-shots.jsx'
 import { useAlbum } from '#web/hooks/use-album.js'
 import { useHistoryValue } from '#web/hooks/use-history-value.js'
 import { useSessionSnapshot } from '#web/hooks/use-services.js'
 
 export function AlbumPage () {
-  const { screen, event, rollTiles } = useSessionSnapshot()
+  const { screen, event, rollTiles, refusedTiles } = useSessionSnapshot()
   const album = useAlbum()
   const [viewedPhotoId, openViewer, closeViewer] = useHistoryValue('viewedPhotoId')
   const [reportedPhotoId, openReport, closeReport] = useHistoryValue('reportedPhotoId')
@@ -34,8 +36,12 @@ export function AlbumPage () {
   return (
     <Page class='album' header={null} banner={<ConnectionBanner />} footer={isLive && <BackToCameraButton />}>
       <PageHeading label={isLive ? 'Developing as you shoot' : 'Fresh from the lab'} title={event.name} />
-      <RefusedShots />
       <AlbumTabs tabs={tabs} selectedId={tabId} onSelect={setTabId} />
+      {tabId === 'everyone' && refusedTiles.length > 0 && (
+        <Notice icon={mdiAlertCircleOutline}>
+          My roll has {formatCount(refusedTiles.length, 'shot')} not in the album.
+        </Notice>
+      )}
       {tabId === 'everyone'
         ? <EveryonePhotos album={album} onOpenPhoto={openViewer} />
         : <OwnPhotos onOpenPhoto={openViewer} />}

@@ -1,19 +1,13 @@
 import { mdiAlertOutline, mdiRefresh, mdiWifiOff } from '@mdi/js'
 
 import { Button } from '#web/components/common/button.jsx'
+import { RetryButton } from '#web/components/common/retry-button.jsx'
 import { MessagePage } from '#web/components/layout/message-page.jsx'
-import { useRequest } from '#web/hooks/use-request.js'
 import { useServices } from '#web/hooks/use-services.js'
 
 export function UnreachablePage () {
   const { session } = useServices()
-  const retry = useRequest(session.wake)
-  const isBusy = retry.status === 'pending'
-  const footer = (
-    <Button icon={mdiRefresh} isBusy={isBusy} onClick={() => retry.send()}>
-      {isBusy ? 'Trying…' : 'Try again'}
-    </Button>
-  )
+  const footer = <RetryButton onRetry={() => session.wake()} />
 
   return (
     <MessagePage icon={mdiWifiOff} title='We can’t reach Unspool' footer={footer}>

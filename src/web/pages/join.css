@@ -18,3 +18,13 @@
 .join .page-content > .hint {
   margin-bottom: calc(var(--space-md) * -1);
 }
+
+/* Text that scrolls under the footer fades out, so that no line is cut in half. */
+.join .page-footer::before {
+  position: absolute;
+  inset: auto 0 100%;
+  height: var(--space-md);
+  background: linear-gradient(transparent, var(--color-background) 50%);
+  content: '';
+  pointer-events: none;
+}

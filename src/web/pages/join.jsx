@@ -43,9 +43,7 @@ export function JoinPage () {
     else join(name)
   }
 
-  if (cameraErrorKind) {
-    return <CameraHelp errorKind={cameraErrorKind} isRetrying={isBusy} onRetry={() => join(name)} />
-  }
+  if (cameraErrorKind) return <CameraHelp errorKind={cameraErrorKind} onRetry={() => join(name)} />
 
   const footer = (
     <>

@@ -14,14 +14,17 @@ import { BackToCameraButton } from '#web/components/roll/back-to-camera-button.j
 import { RefusedShots } from '#web/components/roll/refused-shots.jsx'
 import { RollGrid } from '#web/components/roll/roll-grid.jsx'
 import { useHistoryValue } from '#web/hooks/use-history-value.js'
-import { useSessionSnapshot } from '#web/hooks/use-services.js'
+import { useServices, useSessionSnapshot } from '#web/hooks/use-services.js'
 
 /** The guest's own shots before unlock, blurred, under the countdown to the reveal. */
 export function RollPage () {
-  const { screen, event, shotsTaken } = useSessionSnapshot()
+  const { session } = useServices()
+  const { screen, event, shotsTaken, isReconnecting } = useSessionSnapshot()
   const [, , closeView] = useHistoryValue('view')
   const isLive = screen === 'camera'
   const isHostOnly = event.visibility === 'host_only'
+  // Only the server unlocks the album, so offline this page outlasts its countdown.
+  const isRevealOverdue = isReconnecting && !isHostOnly && session.now() >= Date.parse(event.reveal_at)
 
   const header = (
     <>
@@ -38,11 +41,11 @@ export function RollPage () {
         label={isHostOnly ? 'Developing · ready in' : 'Developing · reveals in'}
         icon={mdiLockOutline}
         time={event.reveal_at}
-        caption={formatDateTime(event.reveal_at)}
+        caption={isRevealOverdue ? 'Opens when you’re back online' : formatDateTime(event.reveal_at)}
       />
       {isHostOnly && <Notice icon={mdiLockOutline}>{HOST_ONLY_NOTICE}</Notice>}
       <ActionRow>
-        {!isHostOnly && (
+        {!isHostOnly && !isRevealOverdue && (
           <Action icon={mdiCalendarPlusOutline} href={`/invitations/${event.join_code}/reveal.ics`} target='_blank'>
             Add to calendar
           </Action>

@@ -1,7 +1,8 @@
 import { mdiFilmstrip, mdiWifiOff } from '@mdi/js'
 
-import { Button } from '#web/components/common/button.jsx'
+import { describeEmptyAlbum } from '#shared/guest/wording.js'
 import { EmptyState } from '#web/components/common/empty-state.jsx'
+import { RetryButton } from '#web/components/common/retry-button.jsx'
 import { useServices, useSessionSnapshot } from '#web/hooks/use-services.js'
 import { AlbumGrid } from './album-grid.jsx'
 import { useReveal } from './reveal.js'
@@ -32,10 +33,9 @@ export function EveryonePhotos ({ album, onOpenPhoto }) {
   if (album.status === 'error') {
     return (
       <EmptyState icon={mdiWifiOff} title='The album didn’t load' text='Check your connection.'>
-        <Button variant='secondary' onClick={() => session.wake()}>Try again</Button>
+        <RetryButton variant='secondary' onRetry={() => session.wake()} />
       </EmptyState>
     )
   }
-  const text = screen === 'camera' ? 'Be the first to take one.' : 'Nobody took a photo at this event.'
-  return <EmptyState icon={mdiFilmstrip} title='No photos here' text={text} />
+  return <EmptyState icon={mdiFilmstrip} title='No photos here' text={describeEmptyAlbum({ screen })} />
 }

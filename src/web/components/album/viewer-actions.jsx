@@ -1,8 +1,28 @@
-import { mdiDownloadOutline, mdiFlagOutline, mdiRefresh, mdiTrayArrowDown } from '@mdi/js'
+import { mdiDownloadOutline, mdiFlagOutline, mdiRefresh, mdiShareVariantOutline, mdiTrayArrowDown } from '@mdi/js'
 
-import { canShareFiles, downloadFile, savePhoto } from '#web/browser/save-photo.js'
+import {
+  canShareFiles, downloadFile, isSavedByShareSheet, savePhoto, shareFile
+} from '#web/browser/save-photo.js'
 import { Action, ActionRow } from '#web/components/common/action-row.jsx'
 import { useSessionSnapshot } from '#web/hooks/use-services.js'
+
+function FileAction ({ file, onUseFile, ...attributes }) {
+  return <Action aria-disabled={!file} onClick={() => file && onUseFile(file)} {...attributes} />
+}
+
+/** Save, and whichever of the share sheet and the download Save does not use. */
+function FileActions ({ file }) {
+  const secondAction = isSavedByShareSheet()
+    ? <FileAction icon={mdiDownloadOutline} file={file} onUseFile={downloadFile}>Download</FileAction>
+    : <FileAction icon={mdiShareVariantOutline} file={file} onUseFile={shareFile}>Share</FileAction>
+
+  return (
+    <>
+      <FileAction icon={mdiTrayArrowDown} isPrimary file={file} onUseFile={savePhoto}>Save</FileAction>
+      {canShareFiles() && secondAction}
+    </>
+  )
+}
 
 export function ViewerActions ({ photo, original, onReport }) {
   const { guest } = useSessionSnapshot()
@@ -12,23 +32,9 @@ export function ViewerActions ({ photo, original, onReport }) {
     <>
       {status === 'error' && <p class='hint' role='alert'>The full-size photo didn’t load.</p>}
       <ActionRow>
-        {status === 'error' && <Action icon={mdiRefresh} onClick={retry}>Try again</Action>}
-        {status !== 'error' && (
-          <Action
-            icon={mdiTrayArrowDown}
-            isPrimary
-            aria-disabled={!file}
-            onClick={() => file && savePhoto(file)}
-          >
-            Save
-          </Action>
-        )}
-        {/* Some share sheets have no entry that saves an image. */}
-        {status !== 'error' && canShareFiles() && (
-          <Action icon={mdiDownloadOutline} aria-disabled={!file} onClick={() => file && downloadFile(file)}>
-            Download
-          </Action>
-        )}
+        {status === 'error'
+          ? <Action icon={mdiRefresh} onClick={retry}>Try again</Action>
+          : <FileActions file={file} />}
         {photo.guest_id !== guest.id && (
           <Action icon={mdiFlagOutline} aria-label='Report photo' onClick={() => onReport(photo.id)}>
             Report

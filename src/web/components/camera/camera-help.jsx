@@ -1,9 +1,9 @@
 import './camera-help.css'
 import { formatCount } from '#shared/count-format.js'
-import { detectBrowser } from '#web/camera/detect-browser.js'
-import { Button } from '#web/components/common/button.jsx'
+import { detectBrowser } from '#web/browser/detect-browser.js'
 import { CopyLink } from '#web/components/common/copy-link.jsx'
 import { Icon } from '#web/components/common/icon.jsx'
+import { RetryButton } from '#web/components/common/retry-button.jsx'
 import { Steps } from '#web/components/common/steps.jsx'
 import { ConnectionBanner } from '#web/components/layout/connection-banner.jsx'
 import { PageHeading } from '#web/components/layout/page-heading.jsx'
@@ -13,7 +13,7 @@ import { useSessionSnapshot } from '#web/hooks/use-services.js'
 import { getCameraAdvice } from './camera-advice.js'
 
 /** The steps that get a failed camera working, with a retry. `children` is one more action. */
-export function CameraHelp ({ errorKind, isRetrying, onRetry, children }) {
+export function CameraHelp ({ errorKind, onRetry, children }) {
   const { event, guest, shotsLeft } = useSessionSnapshot()
   const advice = getCameraAdvice({ errorKind, ...detectBrowser() })
   const shotCount = guest ? shotsLeft : event.shots_per_guest
@@ -22,9 +22,7 @@ export function CameraHelp ({ errorKind, isRetrying, onRetry, children }) {
   const footer = (
     <>
       {advice.needsOtherBrowser && (guest ? <RecoveryLink /> : <CopyLink url={joinUrl} />)}
-      <Button variant={advice.needsOtherBrowser ? 'plain' : 'primary'} isBusy={isRetrying} onClick={onRetry}>
-        Try again
-      </Button>
+      <RetryButton variant={advice.needsOtherBrowser ? 'plain' : 'primary'} onRetry={onRetry} />
       {children}
     </>
   )

@@ -16,3 +16,7 @@
 .legal-links a:active {
   color: var(--color-accent-text);
 }
+
+.page:not(.message-page) > .page-content > .legal-links {
+  margin-top: auto;
+}

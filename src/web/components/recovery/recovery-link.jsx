@@ -21,7 +21,7 @@ export function RecoveryLink () {
   if (!link) return <Button icon={mdiLinkVariant} isBusy>Making your link…</Button>
   return (
     <>
-      <p class='hint'>Just for you. Works once, until {formatTime(link.expires_at)}.</p>
+      <p class='hint'>This link is just for you. It works once, until {formatTime(link.expires_at)}.</p>
       <CopyLink url={link.url} />
     </>
   )

@@ -1,4 +1,4 @@
-// Chooses the wording of the camera steps. No behaviour depends on the user agent.
+// For what no feature test can tell: where the camera's settings are, and what a share sheet offers.
 
 const IN_APP_TOKEN = /FBAN|FBAV|Instagram|Line\/|MicroMessenger|Snapchat|TikTok|LinkedIn|; wv\)/
 
