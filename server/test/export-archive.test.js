@@ -41,7 +41,7 @@ class ChunkReader extends Reader {
   }
 }
 
-async function writeAndListEntries (entries) {
+async function writeChunks (entries) {
   const chunks = []
   const output = new Writable({
     write (chunk, encoding, callback) {
@@ -50,7 +50,11 @@ async function writeAndListEntries (entries) {
     }
   })
   await writeArchive({ entries, output })
-  return listArchiveEntries(new ChunkReader(chunks))
+  return chunks
+}
+
+async function writeAndListEntries (entries) {
+  return listArchiveEntries(new ChunkReader(await writeChunks(entries)))
 }
 
 test('writes ZIP64, so that an entry past 4 GiB can be read', async () => {
@@ -99,6 +103,25 @@ test('reads no further ahead than the output accepts', async () => {
 
   assert.equal(writtenCount, 100)
   assert.ok(maxLead <= 3, `read ${maxLead} entries ahead`)
+})
+
+test('writes the records of many entries in a few chunks', async () => {
+  const entries = Array.from({ length: 2000 }, (_, index) =>
+    ({ name: `${index}`, date: TAKEN_AT, content: Buffer.from('x') }))
+
+  const chunks = await writeChunks(entries)
+
+  assert.ok(chunks.length < 20, `wrote ${chunks.length} chunks`)
+})
+
+test('an archive reads back whole, for any mix of small and large entries', async () => {
+  const anySizes = fc.array(fc.oneof(fc.nat(100), fc.nat(40_000)), { minLength: 1, maxLength: 12 })
+  await fc.assert(fc.asyncProperty(anySizes, async sizes => {
+    const contents = sizes.map((size, index) => Buffer.alloc(size, index))
+    const entries = await writeAndListEntries(
+      contents.map((content, index) => ({ name: `${index}`, date: TAKEN_AT, content })))
+    assert.deepEqual(await Promise.all(entries.map(readEntryContent)), contents)
+  }), { ...PROPERTY_OPTIONS, numRuns: 40 })
 })
 
 test('entry names sort in album order', () => {
