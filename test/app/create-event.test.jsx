@@ -1,5 +1,6 @@
-import { expect, test } from '@jest/globals'
+import { expect, jest, test } from '@jest/globals'
 import { fireEvent, screen, waitFor } from '@testing-library/react-native'
+import dayjs from 'dayjs'
 
 import { findButton, pickDateTime, pressButton, selectOption } from './support/controls.js'
 import { network } from './support/network.js'
@@ -104,6 +105,16 @@ test('accepts a name of 60 emoji', async () => {
   await continueSteps(user, 1)
 
   expect(screen.getByText('Step 2 of 6')).toBeOnTheScreen()
+})
+
+test('limits the date picker to today and later', async () => {
+  const Picker = jest.fn(() => null)
+  const { user } = await renderApp({ host: await server.createHost(), services: { datePicker: { Picker } } })
+
+  await pressButton(user, 'Create')
+
+  const [{ minimumDate }] = Picker.mock.lastCall
+  expect(minimumDate).toEqual(dayjs().startOf('day').toDate())
 })
 
 test('refuses an end that has passed', async () => {

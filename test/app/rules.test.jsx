@@ -6,6 +6,7 @@ import { formatDateTime } from '#shared/time-format.js'
 import { findButton, findHeading, pickDateTime, pressButton, selectOption } from './support/controls.js'
 import { openDashboard } from './support/dashboard.js'
 import { network } from './support/network.js'
+import { phone } from './support/phone.js'
 import { setUpServer } from './support/server.js'
 
 const server = setUpServer()
@@ -83,6 +84,16 @@ test('asks before it sends a change to instant', async () => {
   expect(network.findRequests(/PATCH/)).toEqual([])
 })
 
+test('asks before it opens an instant host_only album to the guests', async () => {
+  const { user } = await openSection({ section: 'Reveal', reveal_mode: 'instant', visibility: 'host_only' })
+  await selectOption(user, 'Guests and me')
+
+  await pressButton(user, 'Save')
+
+  await screen.findByText(/Your guests see every photo so far/)
+  expect(network.findRequests(/PATCH/)).toEqual([])
+})
+
 test('a confirmed change to instant unlocks the album', async () => {
   const { event, user } = await openSection({ section: 'Reveal' })
   await selectOption(user, 'Instantly')
@@ -113,6 +124,16 @@ test('keeps an unsaved edit across a visit to the test camera', async () => {
   await pressButton(user, /^(Back|Close)$/)
 
   expect(await screen.findByRole('checkbox', { name: 'B&W' })).not.toBeChecked()
+})
+
+test('Android’s back button asks before it discards an edit', async () => {
+  phone.runAndroid()
+  const { user } = await openSection({ section: 'Shots' })
+  await selectOption(user, /^32 shots/)
+
+  await phone.pressBack()
+
+  expect(await findHeading('Discard your changes?')).toBeOnTheScreen()
 })
 
 test('shows the rules read-only after the end', async () => {

@@ -54,6 +54,7 @@ export function DateTimeField ({ label, value, error, hint, disabled, onChange }
         {...picker}
         title={`${label} ${picker.mode}`}
         value={new Date(value)}
+        minimumDate={picker.mode === 'date' ? dayjs().startOf('day').toDate() : undefined}
         onConfirm={handleConfirm}
         onClose={closePicker}
       />

@@ -10,6 +10,7 @@ import { Sheet } from '#app/components/common/sheet.jsx'
 import { StepButtons } from '#app/components/common/step-buttons.jsx'
 import { Text } from '#app/components/common/text.jsx'
 import { hasEventEnded } from '#app/components/events/event-state.js'
+import { useBackHandler } from '#app/hooks/use-back-handler.js'
 
 import { validateRules } from './event-rules.js'
 import { RuleRows } from './rule-rows.jsx'
@@ -42,18 +43,30 @@ export function RulesSheets ({ event, isOpen, onClose }) {
   )
 }
 
+/** Returns the consequence of saving `rules`, if that shows anyone photos that they cannot see yet. */
+function describeExposure ({ event, rules }) {
+  if (event.state !== 'live' || rules.reveal_mode !== 'instant') return undefined
+  if (event.reveal_mode !== 'instant') return 'Every photo so far turns sharp at once, and so does each new one.'
+  if (event.visibility === 'host_only' && rules.visibility === 'guests') {
+    return 'Your guests see every photo so far at once, though they were told that only you would.'
+  }
+}
+
 // Only the edited fields are held and sent, so a live update to any other field is never undone.
 function SectionSheet ({ event, section, isOpen, onClose }) {
   const { clock } = useSession()
   const updateEvent = useUpdateEvent(event.id)
   const [changes, setChanges] = useState({})
   const [isConfirming, setIsConfirming] = useState(false)
+  const [isDiscarding, setIsDiscarding] = useState(false)
 
   const rules = { ...event, ...changes }
   const errors = validateRules({ rules, now: clock.now() })
   const hasChanges = Object.keys(changes).length > 0
   const liveEvent = event.state === 'live' ? event : undefined
-  const unlocksAlbum = liveEvent && event.reveal_mode !== 'instant' && rules.reveal_mode === 'instant'
+  const exposure = describeExposure({ event, rules })
+
+  useBackHandler(() => setIsDiscarding(true), { enabled: isOpen && hasChanges })
 
   function saveChanges () {
     setIsConfirming(false)
@@ -67,7 +80,7 @@ function SectionSheet ({ event, section, isOpen, onClose }) {
 
   function handleSave () {
     if (!hasChanges) onClose()
-    else if (unlocksAlbum) setIsConfirming(true)
+    else if (exposure) setIsConfirming(true)
     else if (!hasSectionError({ section, errors })) saveChanges()
   }
 
@@ -97,10 +110,20 @@ function SectionSheet ({ event, section, isOpen, onClose }) {
       <ConfirmSheet
         isOpen={isOpen && isConfirming}
         title='Show photos now?'
-        message='Every photo so far turns sharp at once, and so does each new one. What’s seen can’t be unseen.'
+        message={`${exposure} What’s seen can’t be unseen.`}
         confirmLabel='Show the photos'
         onConfirm={saveChanges}
         onClose={() => setIsConfirming(false)}
+      />
+      <ConfirmSheet
+        isOpen={isOpen && isDiscarding}
+        title='Discard your changes?'
+        message='They haven’t been saved, so the rules stay as they were.'
+        confirmLabel='Discard'
+        cancelLabel='Keep editing'
+        isDestructive
+        onConfirm={onClose}
+        onClose={() => setIsDiscarding(false)}
       />
     </>
   )
