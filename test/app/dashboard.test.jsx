@@ -6,6 +6,7 @@ import { formatDateTime, SECOND_MS } from '#shared/time-format.js'
 import { findButton, pressButton } from './support/controls.js'
 import { openDashboard } from './support/dashboard.js'
 import { network } from './support/network.js'
+import { phone } from './support/phone.js'
 import { renderApp } from './support/render-app.jsx'
 import { setUpServer } from './support/server.js'
 
@@ -170,6 +171,24 @@ describe('guest list', () => {
 
     expect(await screen.findByText('Zoë')).toBeOnTheScreen()
     expect(screen.queryByText('Guest 1')).toBeNull()
+  })
+
+  test('hides End now during a search', async () => {
+    const { user } = await openFullEvent()
+
+    await user.type(screen.getByLabelText('Search guests'), 'zoe')
+
+    expect(screen.queryByRole('button', { name: 'End now' })).toBeNull()
+  })
+
+  test('Android’s back button ends a search', async () => {
+    phone.runAndroid()
+    const { user } = await openFullEvent()
+    await user.type(screen.getByLabelText('Search guests'), 'zoe')
+
+    await phone.pressBack()
+
+    expect(await findButton('End now')).toBeOnTheScreen()
   })
 
   test('takes a guest’s initial from the first letter after an emoji', async () => {

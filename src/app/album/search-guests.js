@@ -1,9 +1,13 @@
 // A shorter list is read faster than it is searched.
 export const MIN_SEARCHABLE_GUEST_COUNT = 9
 
-// "zoe" finds "Zoë", and "d'arcy" finds "D’Arcy".
+// Unicode decomposes none of these into an ASCII character and an accent.
+const REPLACEMENTS = { ł: 'l', ø: 'o', đ: 'd', ı: 'i', ß: 'ss', æ: 'ae', œ: 'oe', '‘': "'", '’': "'" }
+
+// "zoe" finds "Zoë", "soren" finds "Søren", and "d'arcy" finds "D’Arcy".
 function foldName (name) {
-  return name.normalize('NFD').replace(/[\u0300-\u036f]/g, '').replace(/[‘’]/g, "'").trim().toLowerCase()
+  const unaccentedName = name.trim().toLowerCase().normalize('NFD').replace(/[\u0300-\u036f]/g, '')
+  return [...unaccentedName].map(character => REPLACEMENTS[character] ?? character).join('')
 }
 
 export function searchGuests ({ guests, searchText }) {

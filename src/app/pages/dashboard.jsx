@@ -1,3 +1,4 @@
+import { useState } from 'react'
 import { useNavigate } from 'react-router-native'
 
 import { Button } from '#app/components/common/button.jsx'
@@ -24,17 +25,21 @@ const MAIN_ACTIONS = {
 
 function Dashboard ({ event, onRefresh }) {
   const MainAction = MAIN_ACTIONS[event.state]
+  const [searchText, setSearchText] = useState(null)
 
+  // During a search the footer would ride on the keyboard, over the results.
   return (
     <Page
       header={<Header title={event.name}><EventMenu event={event} /></Header>}
-      footer={<MainAction event={event} />}
+      footer={searchText === null && <MainAction event={event} />}
       hasFooterDivider
       isScrollable={false}
     >
       <GuestList
         event={event}
         overview={<Overview event={event} onCountdownZero={onRefresh} />}
+        searchText={searchText}
+        onSearchChange={setSearchText}
         onRefresh={onRefresh}
       />
     </Page>

@@ -1,7 +1,8 @@
 import { FlashList } from '@shopify/flash-list'
-import { useCallback, useMemo, useRef, useState } from 'react'
+import { useCallback, useMemo, useRef } from 'react'
 import { Keyboard, View } from 'react-native'
 import { useKeyboardState } from 'react-native-keyboard-controller'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { useNavigate } from 'react-router-native'
 
 import { MIN_SEARCHABLE_GUEST_COUNT, searchGuests } from '#app/album/search-guests.js'
@@ -45,17 +46,18 @@ function ListPlaceholder ({ query, event, searchText }) {
 
 /**
  * The dashboard's scrolling body: `overview`, then the guests. A search hides the overview, so that
- * its results stay above the keyboard.
+ * its results stay above the keyboard. `searchText` is null outside a search.
  */
-export function GuestList ({ event, overview, onRefresh }) {
+export function GuestList ({ event, overview, searchText, onSearchChange, onRefresh }) {
   const styles = useStyles()
   const navigate = useNavigate()
   const query = useGuests(event.id)
   const refreshProps = usePullToRefresh(() => Promise.all([onRefresh(), query.refetch()]))
   const keyboardHeight = useKeyboardState(state => (state.isVisible ? state.height : 0))
+  const insets = useSafeAreaInsets()
   const listRef = useRef(null)
-  const [searchText, setSearchText] = useState(null)
   const isSearching = searchText !== null
+  const bottomInset = isSearching ? Math.max(keyboardHeight, insets.bottom) : 0
 
   const guests = useMemo(
     () => searchGuests({ guests: query.data ?? [], searchText: searchText ?? '' }),
@@ -77,7 +79,7 @@ export function GuestList ({ event, overview, onRefresh }) {
   ), [event.shots_per_guest, guests.length, openGuest])
 
   function updateSearch (text) {
-    setSearchText(text)
+    onSearchChange(text)
     listRef.current.scrollToOffset({ offset: 0, animated: false })
   }
 
@@ -120,7 +122,7 @@ export function GuestList ({ event, overview, onRefresh }) {
           <ListPlaceholder query={query} event={event} searchText={searchText} />
         </View>
       )}
-      ListFooterComponent={<View style={{ height: keyboardHeight + spacing.lg }} />}
+      ListFooterComponent={<View style={{ height: bottomInset + spacing.lg }} />}
       contentContainerStyle={styles.content}
       keyboardShouldPersistTaps='handled'
       maintainVisibleContentPosition={{ disabled: true }}
@@ -133,6 +135,7 @@ const useStyles = createThemedStyles(colors => ({
   content: { paddingHorizontal: spacing.page, paddingTop: spacing.sm },
   search: {
     flexDirection: 'row',
+    alignItems: 'center',
     paddingHorizontal: spacing.md,
     paddingTop: spacing.sm,
     borderLeftWidth: sizes.border,
