@@ -1,7 +1,7 @@
 import { describe, expect, jest, test } from '@jest/globals'
 import { fireEvent, screen } from '@testing-library/react-native'
 import { randomUUID } from 'node:crypto'
-import { AccessibilityInfo } from 'react-native'
+import { AccessibilityInfo, Linking } from 'react-native'
 
 import { MINUTE_MS } from '#shared/time-format.js'
 
@@ -28,6 +28,14 @@ async function openCodeStep () {
 }
 
 describe('email step', () => {
+  test('opens the terms without a session', async () => {
+    const { user } = await renderApp()
+
+    await user.press(await screen.findByRole('link', { name: 'Terms' }))
+
+    expect(Linking.openURL).toHaveBeenCalledWith(`${server.url}/terms`)
+  })
+
   test('shows an error beside an invalid address and sends no request', async () => {
     const { user } = await renderApp()
 
@@ -87,6 +95,15 @@ describe('email step', () => {
     await server.mailbox.setAvailable(true)
   })
 
+  test('says that the rate limit lasts an hour', async () => {
+    const { user } = await renderApp()
+    network.intercept(/POST \/auth\/code/, { status: 429, body: { error: { code: 'rate_limited' } } })
+
+    await submitEmail({ user, email: createEmail() })
+
+    expect(await screen.findByText(/Try again in an hour/)).toBeOnTheScreen()
+  })
+
   test('treats a 200 response with HTML as unreachable', async () => {
     const { user } = await renderApp()
     network.intercept(/auth\/code/, { status: 200, body: '<html>Venue Wi-Fi</html>' })
@@ -110,6 +127,14 @@ describe('code step', () => {
     const { user, codeField, code } = await openCodeStep()
 
     await user.paste(codeField, ` ${code.slice(0, 3)} ${code.slice(3)}\n`)
+
+    expect(await screen.findByText('No events yet')).toBeOnTheScreen()
+  })
+
+  test('accepts a code typed in Arabic-Indic digits', async () => {
+    const { user, codeField, code } = await openCodeStep()
+
+    await user.paste(codeField, code.replace(/\d/g, digit => '٠١٢٣٤٥٦٧٨٩'[digit]))
 
     expect(await screen.findByText('No events yet')).toBeOnTheScreen()
   })
@@ -155,6 +180,19 @@ describe('code step', () => {
     await user.paste(codeField, await server.mailbox.getSignInCode(email))
 
     expect(await screen.findByText('No events yet')).toBeOnTheScreen()
+  })
+
+  test('says so after the fifth wrong code', async () => {
+    const { user, codeField, code } = await openCodeStep()
+    const wrongCode = code === '000000' ? '111111' : '000000'
+    for (let index = 0; index < 4; index++) {
+      await user.paste(codeField, wrongCode)
+      await screen.findByText(/That code isn’t right/)
+    }
+
+    await user.paste(codeField, wrongCode)
+
+    expect(await screen.findByText(/That was the last try/)).toBeOnTheScreen()
   })
 
   test('returns to the email step with the address filled in', async () => {

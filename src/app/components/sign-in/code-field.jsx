@@ -6,8 +6,19 @@ import { fontFamilies, fontSizes, sizes, spacing } from '#shared/tokens.js'
 
 export const CODE_LENGTH = 6
 
+// A number pad types the digits of its language. These are the Arabic, Persian, Devanagari, Bengali
+// and full-width ranges, by the code point of their zero.
+const ZERO_CODE_POINTS = [0x660, 0x6f0, 0x966, 0x9e6, 0xff10]
+
+function convertToAsciiDigit (character) {
+  const codePoint = character.codePointAt(0)
+  const zero = ZERO_CODE_POINTS.find(zero => codePoint >= zero && codePoint <= zero + 9)
+  return zero ? String(codePoint - zero) : character
+}
+
 // Pasted text may be the whole subject line, or a code with spaces.
-function extractDigits (text) {
+function extractDigits (input) {
+  const text = [...input].map(convertToAsciiDigit).join('')
   const code = text.match(/\b\d{6}\b/)?.[0] ?? text.replace(/\D/g, '')
   return code.slice(0, CODE_LENGTH)
 }

@@ -2,7 +2,7 @@ import { useRef, useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import { useRequestCode, useVerifyCode } from '#app/api/account.js'
-import { describeError, getErrorCode } from '#app/api/errors.js'
+import { getErrorCode } from '#app/api/errors.js'
 import { Button } from '#app/components/common/button.jsx'
 import { showSuccess } from '#app/components/common/flash-messages.jsx'
 import { Text } from '#app/components/common/text.jsx'
@@ -13,6 +13,7 @@ import { MINUTE_MS } from '#shared/time-format.js'
 import { spacing } from '#shared/tokens.js'
 
 import { CODE_LENGTH, CodeField } from './code-field.jsx'
+import { describeSignInError } from './describe-sign-in-error.js'
 
 const CODE_LIFETIME_MS = 10 * MINUTE_MS
 const MAX_ATTEMPT_COUNT = 5
@@ -35,7 +36,7 @@ export function CodeStep ({ email, onChangeEmail }) {
   useBackHandler(onChangeEmail)
 
   function handleVerifyError (requestError) {
-    if (getErrorCode(requestError) !== 'invalid_code') return setError(describeError(requestError))
+    if (getErrorCode(requestError) !== 'invalid_code') return setError(describeSignInError(requestError))
 
     const updatedDelivery = { ...delivery, attemptCount: delivery.attemptCount + 1 }
     setDelivery(updatedDelivery)
@@ -64,7 +65,7 @@ export function CodeStep ({ email, onChangeEmail }) {
         fieldRef.current.setValue('')
         showSuccess('A new code is on its way')
       },
-      onError: requestError => setError(describeError(requestError))
+      onError: requestError => setError(describeSignInError(requestError))
     })
   }
 

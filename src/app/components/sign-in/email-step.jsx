@@ -1,19 +1,21 @@
 import { useRef, useState } from 'react'
-import { StyleSheet } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 import { useKeyboardState } from 'react-native-keyboard-controller'
 import { useNavigate } from 'react-router-native'
 import { string } from 'yup'
 
 import { useRequestCode } from '#app/api/account.js'
-import { describeError } from '#app/api/errors.js'
 import { Button } from '#app/components/common/button.jsx'
 import { TextField } from '#app/components/common/field.jsx'
 import { Text } from '#app/components/common/text.jsx'
 import { JoinedEventList } from '#app/components/guest/joined-event-list.jsx'
+import { LegalLinks } from '#app/components/guest/legal-links.jsx'
 import { Header } from '#app/components/layout/header.jsx'
 import { Page } from '#app/components/layout/page.jsx'
+import { useIsLargeText } from '#app/hooks/use-is-large-text.js'
 import { ROUTES } from '#app/routes.js'
 
+import { describeSignInError } from './describe-sign-in-error.js'
 import { SampleStrip } from './sample-strip.jsx'
 
 const emailSchema = string().trim().lowercase().required().matches(/^[^\s@]+@[^\s@]+\.[^\s@]+$/)
@@ -22,6 +24,7 @@ export function EmailStep ({ initialEmail, onCodeSent }) {
   const navigate = useNavigate()
   const requestCode = useRequestCode()
   const isKeyboardVisible = useKeyboardState(state => state.isVisible)
+  const isLargeText = useIsLargeText()
   const [email, setEmail] = useState(initialEmail)
   const [error, setError] = useState()
   // `isPending` changes only on a later render, which a double tap can precede.
@@ -41,7 +44,7 @@ export function EmailStep ({ initialEmail, onCodeSent }) {
     isSendingRef.current = true
     requestCode.mutate(address, {
       onSuccess: () => onCodeSent(address),
-      onError: requestError => setError(describeError(requestError)),
+      onError: requestError => setError(describeSignInError(requestError)),
       onSettled: () => { isSendingRef.current = false }
     })
   }
@@ -62,7 +65,7 @@ export function EmailStep ({ initialEmail, onCodeSent }) {
 
   return (
     <Page header={<Header leading='none' />} footer={footer} contentStyle={styles.content}>
-      <SampleStrip />
+      {!isLargeText && <SampleStrip />}
       <Text variant='headline'>{'One camera.\nEvery guest.\nNo peeking.'}</Text>
       <Text color='textSecondary'>
         Hand everyone a roll of film and see it all together when it develops.
@@ -81,6 +84,10 @@ export function EmailStep ({ initialEmail, onCodeSent }) {
         onSubmitEditing={submitEmail}
       />
       <JoinedEventList />
+      <View>
+        <Text variant='secondary'>By signing in you agree to the terms.</Text>
+        <LegalLinks />
+      </View>
     </Page>
   )
 }
