@@ -9,7 +9,6 @@ const DEFAULT_ERROR_MESSAGE = 'We couldn’t reach Unspool. Try again in a momen
 
 const emailForm = document.querySelector('#email-form')
 const codeForm = document.querySelector('#code-form')
-const errorMessage = document.querySelector('#error-message')
 
 async function sendRequest (method, path, { body, headers }) {
   const response = await fetch(path, {
@@ -25,6 +24,7 @@ async function sendRequest (method, path, { body, headers }) {
 
 function handleSubmit ({ form, nextElement, submit }) {
   const button = form.querySelector('button')
+  const errorMessage = form.querySelector('[role=alert]')
   form.addEventListener('submit', async event => {
     event.preventDefault()
     button.disabled = true

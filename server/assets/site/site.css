@@ -21,7 +21,6 @@ body {
 }
 
 main { flex: 1; padding-bottom: 48px; }
-@media (max-width: 45rem) { main { margin: 0 -20px; padding-inline: 20px; overflow-x: clip; } }
 header { padding: 16px 0; }
 a { color: var(--accentText); text-underline-offset: 3px; }
 :focus-visible { outline: 2px solid var(--text); outline-offset: 2px; }
@@ -36,7 +35,7 @@ h1, .wordmark, .steps li::before, .display {
   text-transform: uppercase;
 }
 
-h1 { margin: 24px 0 16px; font-size: 2.0625rem; line-height: 1.2; }
+h1 { margin: 24px 0 16px; font-size: min(2.0625rem, 12vw); line-height: 1.2; }
 h2 { margin: 32px 0 12px; padding-top: 24px; border-top: 1px solid var(--border); font-size: 1.0625rem; font-weight: 600; }
 .lead { color: var(--textSecondary); }
 
@@ -55,16 +54,21 @@ footer a { color: var(--textSecondary); font-size: 0.8125rem; line-height: 44px;
   background: var(--sprockets) 0 8px / 100% 8px no-repeat, var(--sprockets) 0 calc(100% - 8px) / 100% 8px no-repeat, var(--film);
   rotate: -3deg;
 }
+/* On a phone the strip runs off both edges of the screen. */
+@media (max-width: 45rem) {
+  main, .film-window { margin: 0 -20px; padding-inline: 20px; }
+  .film-window { overflow-x: clip; }
+}
 .film div { flex: 1; aspect-ratio: 3 / 4; overflow: hidden; background: var(--filmFrame); }
 .film img { display: block; width: 100%; height: auto; }
 .film .blurred { filter: blur(10px); scale: 1.25; }
 
 .steps { margin: 0; padding: 0; list-style: none; counter-reset: step; }
 .steps li { display: flex; gap: 16px; align-items: center; margin-bottom: 16px; counter-increment: step; }
-.steps li::before { content: counter(step); flex: none; width: 2.75rem; background: var(--backgroundSecondary); font-size: 1.375rem; line-height: 2; text-align: center; }
+.steps li::before { content: counter(step); flex: none; width: 2em; background: var(--backgroundSecondary); font-size: min(1.375rem, 7vw); line-height: 2; text-align: center; }
 
 .display { margin: 24px 0; padding: 20px; background: var(--display); color: var(--displayText); font-size: 0.8125rem; }
-.display strong { display: block; font-size: 2.0625rem; font-weight: 400; text-shadow: 0 0 12px var(--accent); }
+.display strong { display: block; font-size: min(2.0625rem, 12vw); font-weight: 400; text-shadow: 0 0 12px var(--accent); }
 
 form { max-width: 26rem; margin: 24px 0 16px; }
 label { display: block; margin-bottom: 8px; color: var(--textSecondary); font-size: 0.6875rem; letter-spacing: 0.06em; text-transform: uppercase; }
@@ -87,3 +91,6 @@ button:active, button:disabled, .button:active { opacity: 0.7; }
 button.destructive { background: var(--error); color: var(--paper); }
 .form-link { display: inline-block; font-size: 0.8125rem; line-height: 44px; }
 [role='alert'] { color: var(--error); }
+[role='alert']:empty { margin: 0; }
+.hint, [role='alert'] { margin: -4px 0 12px; font-size: 0.8125rem; }
+.hint { color: var(--textSecondary); }

@@ -9,6 +9,13 @@ export function renderSupportLink ({ supportEmail }) {
   return html`<a href="mailto:${supportEmail}">${supportEmail}</a>`
 }
 
+/** `frames` is the markup inside each frame; an empty string is an unexposed one. */
+export function renderFilmStrip (frames) {
+  return html`<div class="film-window" aria-hidden="true">
+    <div class="film">${frames.map(frame => html`<div>${frame}</div>`)}</div>
+  </div>`
+}
+
 /** `body` is the result of the `html` tag. Returns the document as a string. */
 export function renderSitePage ({ title, body }) {
   return String(html`<!doctype html>

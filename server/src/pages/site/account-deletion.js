@@ -8,20 +8,21 @@ export function renderAccountDeletionPage (config) {
       <h1>Delete your account</h1>
       <p class="lead">This erases your email address and all your events, with every guest and photo
         in them. It can’t be undone, so download the albums you want first.</p>
-      <p>In the app, open Account and choose Delete account. Or do it here:</p>
 
       <form id="email-form" method="post">
+        <p>In the app, open Account and choose Delete account. Or do it here:</p>
         <label for="email">Your account’s email</label>
         <input id="email" name="email" type="email" autocomplete="email" required>
+        <p role="alert"></p>
         <button>Email me a code</button>
       </form>
       <form id="code-form" method="post" hidden>
         <label for="code">The 6-digit code we emailed you</label>
         <input id="code" name="code" inputmode="numeric" autocomplete="one-time-code" required>
-        <button class="destructive">Delete everything for good</button>
+        <p role="alert"></p>
+        <button class="destructive">Delete everything</button>
         <a class="form-link" href="">No email? Start again</a>
       </form>
-      <p id="error-message" role="alert"></p>
       <p id="confirmation" class="display" role="status" hidden>
         Your account and its events are <strong>Deleted</strong>
       </p>

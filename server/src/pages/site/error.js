@@ -1,7 +1,7 @@
 // What a browser gets in place of a JSON error.
 
 import { html } from '#src/html.js'
-import { renderSitePage } from '#src/pages/site-layout.js'
+import { renderFilmStrip, renderSitePage } from '#src/pages/site-layout.js'
 
 const BROKEN_LINK_MESSAGE = {
   title: 'This link doesn’t work',
@@ -20,7 +20,7 @@ export function renderMessagePage ({ title, text, action = '' }) {
   return renderSitePage({
     title,
     body: html`
-      <div class="film" aria-hidden="true"><div></div><div></div><div></div><div></div></div>
+      ${renderFilmStrip(['', '', '', ''])}
       <h1>${title}</h1>
       <p class="lead">${text}</p>
       ${action}`

@@ -1,23 +1,26 @@
 import { html } from '#src/html.js'
-import { renderSitePage } from '#src/pages/site-layout.js'
+import { renderFilmStrip, renderSitePage } from '#src/pages/site-layout.js'
+
+const FRAMES = [
+  html`<img src="/site/dandelions.jpg" width="300" height="400" alt="">`,
+  html`<img src="/site/cat.jpg" width="300" height="400" alt="">`,
+  html`<img src="/site/coffee.jpg" width="300" height="400" alt="" class="blurred">`,
+  html`<img src="/site/dandelions.jpg" width="300" height="400" alt="" class="blurred">`
+]
 
 export function renderLandingPage () {
   return renderSitePage({
     title: 'A shared disposable camera',
     body: html`
-      <div class="film" aria-hidden="true">
-        <div><img src="/site/dandelions.jpg" width="300" height="400" alt=""></div>
-        <div><img src="/site/cat.jpg" width="300" height="400" alt=""></div>
-        <div><img src="/site/coffee.jpg" width="300" height="400" alt="" class="blurred"></div>
-        <div><img src="/site/dandelions.jpg" width="300" height="400" alt="" class="blurred"></div>
-      </div>
+      ${renderFilmStrip(FRAMES)}
       <h1>One camera.<br>Every guest.<br>No peeking.</h1>
       <p class="lead">Hand everyone a roll of film and see it all together when it develops.</p>
 
       <form action="/j">
         <label for="code">Invited? Type the code from the card</label>
         <input id="code" name="code" required autocapitalize="characters" autocomplete="off"
-          spellcheck="false">
+          spellcheck="false" aria-describedby="code-hint">
+        <p id="code-hint" class="hint">It’s the last 10 characters of the link.</p>
         <button>Join the event</button>
       </form>
 

@@ -9,7 +9,7 @@ export function renderOpenAlbumPage () {
     body: html`
       <h1>Your album is in the app</h1>
       <p class="lead">Open Unspool on your phone and look in the Inbox.</p>
-      <h2>To get it on this computer</h2>
+      <h2>To get it on this device</h2>
       <ol class="steps">
         <li><span>Open the album in the app.</span></li>
         <li><span>Choose <strong>Download as one file</strong>.</span></li>

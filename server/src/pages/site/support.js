@@ -28,6 +28,6 @@ export function renderSupportPage (config) {
 
       <h2>I want a photo taken down</h2>
       <p>Open it in the album and choose Report. The host is told and can delete it for everyone.
-        If that doesn’t settle it, write to us.</p>`
+        If you took it yourself, ask the host. If that doesn’t settle it, write to us.</p>`
   })
 }
