@@ -1,4 +1,4 @@
-import { useEffect, useErrorBoundary } from 'preact/hooks'
+import { useEffect, useErrorBoundary, useState } from 'preact/hooks'
 
 import { useRecovery } from '#web/hooks/use-recovery.js'
 import { useServices, useSessionSnapshot } from '#web/hooks/use-services.js'
@@ -27,6 +27,8 @@ export function App () {
   const { camera, JoinedPage, hasFailed } = useStore(deferredLoader)
   const recovery = useRecovery()
   const [renderError] = useErrorBoundary(error => telemetry.reportError('uncaught_error', error))
+  // Outlives Join, which gives way to another page while the event is full.
+  const [typedName, setTypedName] = useState('')
 
   const eventName = event?.name
   const isJoined = Boolean(guest)
@@ -52,6 +54,6 @@ export function App () {
   if (recovery.isActive) return <RecoveryPage recovery={recovery} />
   if (MessagePage) return <MessagePage />
   if (hasFailed) return <IncompleteLoadPage />
-  if (screen === 'join') return <JoinPage />
+  if (screen === 'join') return <JoinPage name={typedName} onNameChange={setTypedName} />
   return JoinedPage && <JoinedPage />
 }

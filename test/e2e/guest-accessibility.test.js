@@ -6,11 +6,12 @@ import axe from 'axe-core'
 import { scenarios as albumScenarios } from '../screenshots/guest-page-album.js'
 import { scenarios as cameraScenarios } from '../screenshots/guest-page-camera.js'
 import { scenarios as joinScenarios } from '../screenshots/guest-page-join.js'
+import { scenarios as siteScenarios } from '../screenshots/guest-page-site.js'
 import { createEnvironment } from './support/environment.js'
 import { getShutter, takeShot } from './support/guest-driver.js'
 import { openLiveEvent } from './support/guest-scenes.js'
 
-const SCENARIOS = { ...joinScenarios, ...cameraScenarios, ...albumScenarios }
+const SCENARIOS = { ...joinScenarios, ...cameraScenarios, ...albumScenarios, ...siteScenarios }
 
 const CAMERA_VIEWPORTS = [
   { width: 320, height: 454 },

@@ -108,6 +108,19 @@ test('acceptance check 2: a sixth person at a free event sees "This event is ful
   assert.equal(await page.getByLabel('Your name').count(), 0)
 })
 
+test('keeps the typed name while the event is full', async t => {
+  const environment = await createEnvironment(t)
+  const { server } = environment
+  const { event, page } = await openInvitation(environment)
+  await page.getByLabel('Your name').fill('Søren')
+  const guests = await fillEvent(server, event)
+  await waitForHeading(page, 'This event is full')
+
+  await server.removeGuest(event, guests[0])
+
+  assert.equal(await page.getByLabel('Your name').inputValue(), 'Søren')
+})
+
 test('replaces the countdown with Join when the host goes live', async t => {
   const environment = await createEnvironment(t)
   const { event, page } = await openInvitation(environment, { rules: { state: 'draft' } })

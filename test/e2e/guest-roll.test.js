@@ -177,7 +177,7 @@ test('saves a refused shot at full size after reveal_at', async t => {
 test('points to a refused shot in the album, and lists it only under My roll', async t => {
   const page = await openRefusedShot(await createEnvironment(t), { reveal_mode: 'at_end' })
 
-  await page.getByText('My roll has 1 shot not in the album.').waitFor()
+  await page.getByText('1 of your shots missed the album.').waitFor()
 
   assert.equal(await page.getByRole('region', { name: 'Not in the album' }).count(), 0)
 })

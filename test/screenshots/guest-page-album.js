@@ -2,10 +2,12 @@ import {
   getViewer, openRoll, openViewer, waitForHeading, waitForSharpAlbum
 } from '../e2e/support/guest-driver.js'
 import {
-  addShareSheet, LANDSCAPE, openLargeAlbum, openLiveEvent, openRevealedEvent
+  addShareSheet, LANDSCAPE, LONG_EVENT_NAME, openLargeAlbum, openLiveEvent, openRevealedEvent,
+  USER_AGENTS
 } from '../e2e/support/guest-scenes.js'
 
 const ALBUM = { rules: { name: 'Picos weekend' }, photoCount: 6, otherPhotoCount: 13 }
+const LONG_NAMES = { rules: { name: LONG_EVENT_NAME }, otherGuestName: 'Maximiliana Wolfeschlegelstein' }
 
 async function openAlbum (environment, options) {
   const { page } = await openRevealedEvent(environment, { ...ALBUM, ...options })
@@ -43,6 +45,8 @@ export const scenarios = {
   album: environment => openAlbum(environment),
 
   'album-landscape': environment => openAlbum(environment, { contextOptions: LANDSCAPE }),
+
+  'album-long-names': environment => openAlbum(environment, LONG_NAMES),
 
   async 'album-long' (environment) {
     const { page } = await openLargeAlbum(environment, { guestCount: 40, extraHourCount: 2 })
@@ -102,7 +106,11 @@ export const scenarios = {
     return page
   },
 
-  viewer: environment => openAlbumViewer(environment, { initScript: addShareSheet }),
+  viewer: environment => openAlbumViewer(environment, {
+    initScript: addShareSheet, contextOptions: { userAgent: USER_AGENTS.safari }
+  }),
+
+  'viewer-long-names': environment => openAlbumViewer(environment, { ...LONG_NAMES, initScript: addShareSheet }),
 
   'viewer-landscape': environment => openAlbumViewer(environment, { contextOptions: LANDSCAPE }),
 

@@ -1,9 +1,10 @@
 import {
   getShutter, openRoll, takeShot, takeShots, waitForAllSent, waitForHeading, waitForPendingCount,
-  waitForShutter
+  waitForSharpAlbum, waitForShutter
 } from '../e2e/support/guest-driver.js'
 import {
-  LANDSCAPE, openLiveEvent, reconnectTooLate, removeCameraApi, USER_AGENTS
+  LANDSCAPE, LONG_EVENT_NAME, openLiveEvent, passEndOffline, reconnectTooLate, removeCameraApi,
+  USER_AGENTS
 } from '../e2e/support/guest-scenes.js'
 
 const RULES = {
@@ -27,8 +28,8 @@ async function openFinishedRoll (environment, contextOptions) {
   return page
 }
 
-async function takeOfflineShots (environment) {
-  const scene = await openCamera(environment, { photoCount: 0 })
+async function takeOfflineShots (environment, rules = RULES) {
+  const scene = await openCamera(environment, { rules, photoCount: 0 })
   await takeShot(scene.page)
   await waitForAllSent(scene.page)
   await scene.page.context().setOffline(true)
@@ -57,6 +58,9 @@ export const scenarios = {
 
   'camera-tall': async environment =>
     (await openCamera(environment, { contextOptions: { viewport: { width: 390, height: 780 } } })).page,
+
+  'camera-long-name': async environment =>
+    (await openCamera(environment, { rules: { ...RULES, name: LONG_EVENT_NAME, shots_per_guest: 32 } })).page,
 
   async 'camera-landscape' (environment) {
     const cameraSize = { width: 1024, height: 768 }
@@ -136,6 +140,20 @@ export const scenarios = {
     const { event, page } = await openMyRoll(environment)
     await environment.server.endEvent(event)
     await page.getByText('Your film is at the lab').waitFor()
+    return page
+  },
+
+  async 'roll-reveal-overdue' (environment) {
+    const { event, page } = await takeOfflineShots(environment, { reveal_mode: 'at_end' })
+    await passEndOffline({ event, page })
+    return page
+  },
+
+  async 'album-refused' (environment) {
+    const { event, page } = await takeOfflineShots(environment, { reveal_mode: 'at_end' })
+    await reconnectTooLate(environment.server, { event, page })
+    await page.getByText('2 of your shots').waitFor()
+    await waitForSharpAlbum(page)
     return page
   },
 

@@ -1,11 +1,11 @@
 import { submitJoinForm, waitForHeading } from '../e2e/support/guest-driver.js'
 import {
   abortRoute, breakRendering, createRecoveryUrl, fillEvent, LANDSCAPE, leaveRouteUnanswered,
-  openInvitation, openLiveEvent, openWithRoute, rejectCamera, removeCameraApi, USER_AGENTS
+  LONG_EVENT_NAME, openInvitation, openLiveEvent, openWithRoute, rejectCamera, removeCameraApi,
+  USER_AGENTS
 } from '../e2e/support/guest-scenes.js'
 
 const RULES = { name: 'Picos weekend', shots_per_guest: 24, default_look: 'retro' }
-const LONG_NAME = 'The very long-awaited wedding of Žofia & Maximilian-Søren 🥂'
 
 async function openJoin (environment, options) {
   const { page } = await openInvitation(environment, { rules: RULES, ...options })
@@ -42,7 +42,7 @@ export const scenarios = {
   'join-landscape': environment => openJoin(environment, { contextOptions: LANDSCAPE }),
 
   'join-host-only-long-name': environment => openJoin(environment, {
-    rules: { name: LONG_NAME, visibility: 'host_only', allowed_looks: ['normal', 'bw'] }
+    rules: { name: LONG_EVENT_NAME, visibility: 'host_only', allowed_looks: ['normal', 'bw'] }
   }),
 
   async 'join-name-error' (environment) {

@@ -2,7 +2,6 @@ import './album.css'
 import { mdiAlertCircleOutline } from '@mdi/js'
 import { useState } from 'preact/hooks'
 
-import { formatCount } from '#shared/count-format.js'
 import { AlbumTabs } from '#web/components/album/album-tabs.jsx'
 import { EveryonePhotos } from '#web/components/album/everyone-photos.jsx'
 import { OwnPhotos } from '#web/components/album/own-photos.jsx'
@@ -39,7 +38,7 @@ export function AlbumPage () {
       <AlbumTabs tabs={tabs} selectedId={tabId} onSelect={setTabId} />
       {tabId === 'everyone' && refusedTiles.length > 0 && (
         <Notice icon={mdiAlertCircleOutline}>
-          My roll has {formatCount(refusedTiles.length, 'shot')} not in the album.
+          {refusedTiles.length} of your shots missed the album. See My roll.
         </Notice>
       )}
       {tabId === 'everyone'

@@ -28,10 +28,9 @@ function getNameError ({ name, hasSubmitted }) {
   return isShown ? describeNameError(code) : null
 }
 
-export function JoinPage () {
+export function JoinPage ({ name, onNameChange }) {
   const { event } = useSessionSnapshot()
   const { step, cameraErrorKind, errorCode, join } = useJoin()
-  const [name, setName] = useState('')
   const [hasSubmitted, setHasSubmitted] = useState(false)
   const nameInputRef = useRef(null)
   const isBusy = step !== 'idle'
@@ -70,7 +69,7 @@ export function JoinPage () {
           autocapitalize='words'
           enterkeyhint='go'
           spellcheck={false}
-          onInput={inputEvent => setName(inputEvent.currentTarget.value)}
+          onInput={inputEvent => onNameChange(inputEvent.currentTarget.value)}
         />
       </form>
       <p class='hint'>No app, no account. We’ll ask to use your camera next.</p>

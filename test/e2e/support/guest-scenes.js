@@ -104,7 +104,7 @@ export async function reconnectTooLate (server, { event, page }) {
   await server.endEvent(event)
   server.clock.advance(3 * HOUR_MS)
   await page.context().setOffline(false)
-  await page.getByText('not in the album').waitFor()
+  await page.getByText(/Not in the album|missed the album/).waitFor()
 }
 
 /** Moves the page's own clock past the event's end. The page must be offline, or it resynchronises. */
@@ -114,8 +114,8 @@ export async function passEndOffline ({ event, page }) {
   await page.getByText('has ended').waitFor()
 }
 
-export async function fillEvent (server, event) {
-  for (let index = 0; index < event.tier; index++) await server.joinGuest(event)
+export function fillEvent (server, event) {
+  return Promise.all(Array.from({ length: event.tier }, () => server.joinGuest(event)))
 }
 
 export async function createRecoveryUrl (server, { event, guest }) {

@@ -68,9 +68,14 @@
 
 .viewer-caption {
   display: flex;
-  gap: var(--space-md);
+  flex-wrap: wrap;
+  gap: var(--space-xs) var(--space-md);
   align-items: center;
-  justify-content: space-between;
+}
+
+/* With large text the look drops below the name, which would otherwise break inside a word. */
+.viewer-caption > div {
+  flex: 1 9rem;
 }
 
 .viewer-look {

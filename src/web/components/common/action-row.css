@@ -29,6 +29,7 @@
   border-color: var(--color-accent);
   background: var(--color-accent);
   color: var(--color-accent-foreground);
+  font-size: var(--font-size-secondary);
   font-weight: 600;
 }
 

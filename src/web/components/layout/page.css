@@ -30,7 +30,7 @@ html:has(dialog[open]) {
 
 .page-title {
   flex: 1;
-  font-size: var(--font-size-title);
+  font-size: min(var(--font-size-title), 8vw);
   line-height: var(--line-height-title);
 }
 
@@ -77,8 +77,9 @@ html:has(dialog[open]) {
   background: var(--color-background);
 }
 
-/* With the keyboard up, in landscape or with large text, a sticky footer would hide the content. */
+/* With the keyboard up, in landscape or with large text, sticky bars would hide the content. */
 @media (max-height: 26em) {
+  .page-banner,
   .page-footer {
     position: static;
   }
