@@ -35,6 +35,13 @@ export function describeFinishedRoll ({ event, pendingCount, albumAccess }, now)
   return `${progress} They develop ${formatDateTimePhrase(event.reveal_at, now)}.`
 }
 
+/** Returns `{status, text}`, or null before the first shot. */
+export function describeUploads ({ pendingCount, sentCount, refusedTiles }) {
+  if (pendingCount > 0) return { status: 'pending', text: `${pendingCount} pending` }
+  if (refusedTiles.length > 0) return { status: 'refused', text: `${refusedTiles.length} not sent` }
+  return sentCount > 0 ? { status: 'sent', text: 'All sent' } : null
+}
+
 export function describeRefusedShots ({ canSaveRefused, event }, now) {
   if (canSaveRefused) return 'Kept on this phone, ready to save.'
   if (!event) return 'Kept on this phone.'

@@ -2,22 +2,19 @@ import { StyleSheet, View } from 'react-native'
 
 import { Icon } from '#app/components/common/icon.jsx'
 import { Text } from '#app/components/common/text.jsx'
+import { describeUploads } from '#shared/guest/wording.js'
 import { spacing } from '#shared/tokens.js'
 
-function describeUploads ({ pendingCount, sentCount, refusedTiles }) {
-  if (pendingCount > 0) return { icon: 'cloud-upload-outline', label: `${pendingCount} pending` }
-  if (refusedTiles.length > 0) return { icon: 'alert-circle-outline', label: `${refusedTiles.length} not sent` }
-  return sentCount > 0 ? { icon: 'check', label: 'All sent' } : null
-}
+const STATUS_ICONS = { pending: 'cloud-upload-outline', refused: 'alert-circle-outline', sent: 'check' }
 
 export function UploadStatus ({ snapshot }) {
-  const status = describeUploads(snapshot)
-  if (!status) return null
+  const uploads = describeUploads(snapshot)
+  if (!uploads) return null
 
   return (
     <View style={styles.status}>
-      <Icon name={status.icon} size={16} color='textSecondary' />
-      <Text variant='secondary' maxFontSizeMultiplier={1.3}>{status.label}</Text>
+      <Icon name={STATUS_ICONS[uploads.status]} size={16} color='textSecondary' />
+      <Text variant='secondary' maxFontSizeMultiplier={1.3}>{uploads.text}</Text>
     </View>
   )
 }

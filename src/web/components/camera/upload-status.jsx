@@ -1,21 +1,17 @@
 import { mdiAlertCircleOutline, mdiCheck, mdiCloudUploadOutline } from '@mdi/js'
 
+import { describeUploads } from '#shared/guest/wording.js'
 import { Icon } from '#web/components/common/icon.jsx'
 import { useSessionSnapshot } from '#web/hooks/use-services.js'
 
-function describeUploads ({ pendingCount, sentCount, refusedTiles }) {
-  if (pendingCount > 0) return { icon: mdiCloudUploadOutline, text: `${pendingCount} pending` }
-  if (refusedTiles.length > 0) return { icon: mdiAlertCircleOutline, text: `${refusedTiles.length} not sent` }
-  if (sentCount > 0) return { icon: mdiCheck, text: 'All sent' }
-  return null
-}
+const STATUS_ICONS = { pending: mdiCloudUploadOutline, refused: mdiAlertCircleOutline, sent: mdiCheck }
 
 export function UploadStatus () {
   const uploads = describeUploads(useSessionSnapshot())
 
   return (
     <p class='camera-uploads hint' role='status' aria-label='Uploads'>
-      {uploads && <><Icon path={uploads.icon} size={16} />{uploads.text}</>}
+      {uploads && <><Icon path={STATUS_ICONS[uploads.status]} size={16} />{uploads.text}</>}
     </p>
   )
 }
