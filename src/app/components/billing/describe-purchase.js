@@ -38,7 +38,7 @@ export function describePurchase ({ status, store, fromTier, tier, price, errorM
       label: 'Paid',
       icon: 'check',
       title: `Room for ${tier} guests`,
-      message: 'Thank you. Your link and QR code stay the same, and new guests can use them right away.',
+      message: 'Thank you. Your event’s link and QR code stay the same at any size.',
       action: { type: 'done', label: 'Done' }
     },
     cancelled: {
@@ -54,7 +54,7 @@ export function describePurchase ({ status, store, fromTier, tier, price, errorM
       icon: 'clock-outline',
       title: 'Waiting for approval',
       message: 'Your bank or family organiser has to approve this. Once they have, open Unspool and ' +
-        `your event grows to ${tier} guests. There’s no need to pay again.`,
+        `your event grows to ${tier} guests. Don’t buy another size meanwhile, or you’ll pay for both.`,
       action: { type: 'done', label: 'Done' }
     },
     failed: {
