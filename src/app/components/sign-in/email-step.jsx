@@ -12,6 +12,7 @@ import { JoinedEventList } from '#app/components/guest/joined-event-list.jsx'
 import { LegalLinks } from '#app/components/guest/legal-links.jsx'
 import { Header } from '#app/components/layout/header.jsx'
 import { Page } from '#app/components/layout/page.jsx'
+import { useJoinedEvents } from '#app/guest/guest-sessions-provider.jsx'
 import { useIsLargeText } from '#app/hooks/use-is-large-text.js'
 import { ROUTES } from '#app/routes.js'
 
@@ -25,6 +26,8 @@ export function EmailStep ({ initialEmail, onCodeSent }) {
   const requestCode = useRequestCode()
   const isKeyboardVisible = useKeyboardState(state => state.isVisible)
   const isLargeText = useIsLargeText()
+  const hasRolls = useJoinedEvents().some(({ snapshot }) => snapshot.event)
+  const hasSampleStrip = !hasRolls && !isLargeText
   const [email, setEmail] = useState(initialEmail)
   const [error, setError] = useState()
   // `isPending` changes only on a later render, which a double tap can precede.
@@ -64,8 +67,9 @@ export function EmailStep ({ initialEmail, onCodeSent }) {
   )
 
   return (
-    <Page header={<Header leading='none' />} footer={footer} contentStyle={styles.content}>
-      {!isLargeText && <SampleStrip />}
+    <Page header={<Header leading='none' />} footer={footer} contentStyle={hasSampleStrip && styles.withoutTopPadding}>
+      <JoinedEventList />
+      {hasSampleStrip && <SampleStrip />}
       <Text variant='headline'>{'One camera.\nEvery guest.\nNo peeking.'}</Text>
       <Text color='textSecondary'>
         Hand everyone a roll of film and see it all together when it develops.
@@ -83,7 +87,6 @@ export function EmailStep ({ initialEmail, onCodeSent }) {
         onChangeText={handleChange}
         onSubmitEditing={submitEmail}
       />
-      <JoinedEventList />
       <View>
         <Text variant='secondary'>By signing in you agree to the terms.</Text>
         <LegalLinks />
@@ -93,5 +96,5 @@ export function EmailStep ({ initialEmail, onCodeSent }) {
 }
 
 const styles = StyleSheet.create({
-  content: { paddingTop: 0 }
+  withoutTopPadding: { paddingTop: 0 }
 })
