@@ -27,6 +27,14 @@ test('shows an event’s name, state, guest count and tier', async () => {
   expect(row).toHaveTextContent(/Live.*Ends in 4 h.*1 of 25 guests/)
 })
 
+test('shows the year of an event in another year', async () => {
+  const schedule = { starts_at: '2099-06-20T12:00:00Z', ends_at: '2099-06-20T18:00:00Z' }
+
+  await openEvents(await server.createEvent(schedule))
+
+  expect(screen.getByText(/^Starts .* Jun 2099, /)).toBeOnTheScreen()
+})
+
 test('lists live, developing, upcoming and revealed events in that order', async () => {
   const host = await server.createHost()
   const createEvent = (name, rules) => server.createEvent({ host, name, ...rules })

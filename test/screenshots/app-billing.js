@@ -2,7 +2,7 @@ import { openDashboard, pressButton } from '#test/e2e/support/app-driver.js'
 import { setBillingOutcome } from '#test/e2e/support/billing-driver.js'
 import { waitForHeading } from '#test/e2e/support/guest-driver.js'
 
-import { abortRequest, ignoreRequest, LONG_EVENT_NAME } from './support/app-scenarios.js'
+import { abortRequest, ignoreRequest, LONG_EVENT_NAME, withSteps } from './support/app-scenarios.js'
 import { withLargeText } from './support/large-text.js'
 
 async function openUpgradePage ({ server, openApp }, { guestCount = 5, ...rules } = {}) {
@@ -87,6 +87,11 @@ export const scenarios = {
     }))
   })
 }
+
+scenarios['large-text-order'] = withLargeText(withSteps(
+  scenarios['purchase-unconfirmed'],
+  app => app.getByText('Total').scrollIntoViewIfNeeded()
+))
 
 for (const name of ['upgrade-full', 'upgrade-localised', 'upgrade-not-loaded', 'purchase-unconfirmed']) {
   scenarios[`large-text-${name}`] = withLargeText(scenarios[name])

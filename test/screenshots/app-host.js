@@ -1,3 +1,4 @@
+import { DAY_MS } from '#shared/time-format.js'
 import {
   continueSteps, enterCode, openDashboard, openRuleSection, pressButton, requestCode, selectOption,
   startWizard, waitForText
@@ -121,11 +122,21 @@ export const scenarios = {
   'wizard-3-reveal': openStep(3),
   'wizard-3-delayed': withSteps(openStep(3), app => selectOption(app, 'Some hours after')),
   'wizard-4-looks': openStep(4),
-  'wizard-5-size': withSteps(openStep(5), app => selectOption(app, 'Up to 25 guests')),
+  'wizard-5-size': withSteps(openStep(5), app => selectOption(app, '25 guests')),
   'wizard-6-review': openStep(6),
+  'wizard-6-paid-long-name': withSteps(openEmptyEvents, async app => {
+    await startWizard(app, LONG_EVENT_NAME)
+    await continueSteps(app, 4)
+    await selectOption(app, '300 guests')
+    await continueSteps(app, 1)
+  }),
   'wizard-discard': withButtonPresses(openStep(2), 'Close'),
 
   'dashboard-draft': openDraft,
+  'dashboard-distant-draft': openEvent(server => server.createEvent({
+    starts_at: new Date(Date.now() + 400 * DAY_MS),
+    ends_at: new Date(Date.now() + 401 * DAY_MS)
+  })),
   'dashboard-live': openLive,
   'dashboard-developing': openEnded,
   'dashboard-revealed': openRevealed,
@@ -134,6 +145,16 @@ export const scenarios = {
   'dashboard-loading': withSteps(openDraft, async app => {
     await reloadWithRoute(app, { url: url => url.pathname.startsWith('/events'), handler: ignoreRequest })
     await app.getByRole('progressbar').waitFor()
+  }),
+  'dashboard-error': withSteps(openDraft, async app => {
+    await reloadWithRoute(app, { url: url => url.pathname.startsWith('/events'), handler: abortRequest })
+    await waitForText(app, 'That didn’t load')
+  }),
+  'dashboard-offline': withSteps(openLive, async app => {
+    await app.context().setOffline(true)
+    await pressButton(app, 'End now')
+    await pressButton(app, 'End the event')
+    await app.getByText('We can’t reach Unspool').waitFor()
   }),
   'dashboard-go-live': withButtonPresses(openDraft, 'Go live'),
   'dashboard-end-now': withButtonPresses(openLive, 'End now'),
@@ -155,6 +176,12 @@ export const scenarios = {
   'rules-shots': withSteps(openLive, app => openRuleSection(app, 'Shots')),
   'rules-reveal': withSteps(openLive, app => openRuleSection(app, 'Reveal')),
   'rules-looks': withSteps(openLive, app => openRuleSection(app, 'Looks')),
+  'rules-show-photos': withSteps(openLive, async app => {
+    await openRuleSection(app, 'Reveal')
+    await selectOption(app, 'Instantly')
+    await pressButton(app, 'Save')
+  }),
+  'rules-final': withButtonPresses(openRevealed, 'Rules'),
   'rules-saved': withSteps(openLive, async app => {
     await openRuleSection(app, 'Shots')
     await selectOption(app, '32 shots')
@@ -170,6 +197,7 @@ export const scenarios = {
   'share-after-end': withButtonPresses(openRevealed, 'Share'),
 
   account: openAccount,
+  'account-sign-out': withButtonPresses(openAccount, 'Sign out'),
   'account-delete': withButtonPresses(openAccount, 'Delete account'),
 
   'error-boundary': withSteps(openEmptyEvents, async app => {
@@ -182,14 +210,13 @@ export const scenarios = {
 
   'short-phone-sign-in': withShortViewport(openSignIn),
   'short-phone-rules': withShortViewport(withSteps(openLive, app => openRuleSection(app, 'Looks'))),
-  'short-phone-share': withShortViewport(withButtonPresses(openLive, 'Share')),
-
-  'large-text-sign-in': withLargeText(openSignIn),
-  'large-text-events': withLargeText(openEvents),
-  'large-text-wizard': withLargeText(openStep(1)),
-  'large-text-wizard-shots': withLargeText(openStep(2)),
-  'large-text-wizard-review': withLargeText(openStep(6)),
-  'large-text-dashboard': withLargeText(openLive),
-  'large-text-share': withLargeText(withButtonPresses(openLive, 'Share')),
-  'large-text-account': withLargeText(openAccount)
+  'short-phone-share': withShortViewport(withButtonPresses(openLive, 'Share'))
 }
+
+const LARGE_TEXT_SCENARIOS = [
+  'sign-in', 'sign-in-wrong-code', 'events', 'events-empty', 'wizard-1-details', 'wizard-2-shots',
+  'wizard-3-delayed', 'wizard-4-looks', 'wizard-5-size', 'wizard-6-review', 'wizard-6-paid-long-name',
+  'dashboard-live', 'dashboard-nearly-full', 'dashboard-search', 'dashboard-end-now', 'rules',
+  'rules-reveal', 'share', 'share-long-name', 'account'
+]
+for (const name of LARGE_TEXT_SCENARIOS) scenarios[`large-text-${name}`] = withLargeText(scenarios[name])

@@ -33,7 +33,7 @@ export function AccountPage () {
     <Page header={<Header title='Account' leading='none' />} tabBar={<TabBar />} contentStyle={styles.content}>
       <DisplayPanel>
         <Text variant='displayLabel' color='textSecondary'>Signed in as</Text>
-        <Text variant='title'>{host.email}</Text>
+        <Text variant='title' maxFontSizeMultiplier={1.4}>{host.email}</Text>
       </DisplayPanel>
       <FramedSection title='Unspool'>
         {LINKS.map(({ path, title, icon }, index) => (

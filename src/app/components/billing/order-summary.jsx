@@ -2,6 +2,7 @@ import { View } from 'react-native'
 
 import { FramedSection } from '#app/components/common/framed-section.jsx'
 import { Text } from '#app/components/common/text.jsx'
+import { useIsLargeText } from '#app/hooks/use-is-large-text.js'
 import { createThemedStyles } from '#app/styles/theme.jsx'
 import { formatNumber } from '#shared/count-format.js'
 import { sizes, spacing } from '#shared/tokens.js'
@@ -19,17 +20,19 @@ export function OrderSummary ({ event, tier, price }) {
 
 function OrderLine ({ label, value, variant, isFirst }) {
   const styles = useStyles()
+  const isInline = !useIsLargeText()
 
   return (
-    <View accessible style={[styles.line, !isFirst && styles.divided]}>
+    <View accessible style={[styles.line, isInline && styles.inline, !isFirst && styles.divided]}>
       <Text variant='secondary'>{label}</Text>
-      <Text variant={variant} align='right' style={styles.value}>{value}</Text>
+      <Text variant={variant} style={isInline && styles.inlineValue}>{value}</Text>
     </View>
   )
 }
 
 const useStyles = createThemedStyles(colors => ({
-  line: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.lg, paddingVertical: spacing.md },
+  line: { paddingVertical: spacing.md },
+  inline: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.lg },
   divided: { borderTopWidth: sizes.border, borderColor: colors.divider },
-  value: { flex: 1 }
+  inlineValue: { flex: 1, textAlign: 'right' }
 }))

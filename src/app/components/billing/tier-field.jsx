@@ -6,6 +6,7 @@ import { Notice } from '#app/components/common/notice.jsx'
 import { OptionGroup, OptionRow } from '#app/components/common/option-row.jsx'
 import { Skeleton, SkeletonGroup } from '#app/components/common/skeleton.jsx'
 import { Text } from '#app/components/common/text.jsx'
+import { useIsLargeText } from '#app/hooks/use-is-large-text.js'
 import { formatCount } from '#shared/count-format.js'
 import { spacing } from '#shared/tokens.js'
 
@@ -73,12 +74,19 @@ export function TierRowsSkeleton () {
 }
 
 function Price ({ price, isCompact }) {
+  const isLargeText = useIsLargeText()
+
   if (!price) return <Skeleton width={64} height={22} />
-  return <Text variant={isCompact ? 'bodyBold' : 'numeralSmall'} style={styles.price}>{price}</Text>
+  return (
+    <Text variant={isCompact ? 'bodyBold' : 'numeralSmall'} style={[styles.price, isLargeText && styles.ownLine]}>
+      {price}
+    </Text>
+  )
 }
 
 const styles = StyleSheet.create({
   field: { gap: spacing.lg },
   rows: { gap: spacing.sm },
-  price: { maxWidth: '100%', textTransform: 'none' }
+  price: { maxWidth: '100%', textTransform: 'none' },
+  ownLine: { width: '100%' }
 })

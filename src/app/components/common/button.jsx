@@ -63,7 +63,9 @@ export function TileButton ({ icon, label, isBusy, isSizedByLabel, disabled, sty
       <View style={styles.tileIcon}>
         {isBusy ? <ActivityIndicator aria-hidden size='small' color={colors.text} /> : <Icon name={icon} />}
       </View>
-      <Text variant='label' color='text' align='center' style={styles.tileLabel}>{label}</Text>
+      <Text variant='label' color='text' align='center' maxFontSizeMultiplier={1.5} style={styles.tileLabel}>
+        {label}
+      </Text>
     </Touchable>
   )
 }

@@ -11,6 +11,11 @@ import { Text } from './text.jsx'
 // The advance of a Departure Mono glyph, as a fraction of the font size.
 const GLYPH_WIDTH_RATIO = 7 / 11
 
+function getFittingVariant ({ text, width }) {
+  const fits = variant => text.length * fontSizes[variant] * GLYPH_WIDTH_RATIO <= width
+  return ['numeralLarge', 'numeral'].find(fits) ?? 'headlineLarge'
+}
+
 /** Owns its timer, so that a tick re-renders nothing else. `clock` defaults to the host's. */
 export function Countdown ({ targetAt, clock, onZero }) {
   const session = useSession()
@@ -24,7 +29,6 @@ export function Countdown ({ targetAt, clock, onZero }) {
   }, [isZero, targetAt])
 
   const text = formatCountdown(remainingMs)
-  const fitsLarge = text.length * fontSizes.numeralLarge * GLYPH_WIDTH_RATIO <= width
 
   return (
     <View
@@ -33,7 +37,7 @@ export function Countdown ({ targetAt, clock, onZero }) {
       aria-label={formatDuration(remainingMs)}
       onLayout={event => setWidth(event.nativeEvent.layout.width)}
     >
-      <Text variant={fitsLarge ? 'numeralLarge' : 'numeral'} allowFontScaling={false}>{text}</Text>
+      <Text role='none' variant={getFittingVariant({ text, width })} allowFontScaling={false}>{text}</Text>
     </View>
   )
 }

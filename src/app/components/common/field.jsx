@@ -74,6 +74,7 @@ export function SearchField ({ label, ...props }) {
       placeholder={label}
       autoCorrect={false}
       enterKeyHint='search'
+      maxFontSizeMultiplier={1.5}
       inputStyle={styles.search}
       {...props}
     />

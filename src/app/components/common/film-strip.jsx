@@ -7,21 +7,24 @@ import { spacing } from '#shared/tokens.js'
 import { PhotoImage } from './photo-image.jsx'
 
 const EDGE_HEIGHT = 15
+const PERFORATION_COUNT = 25
+// A perforation and a gap are one unit each, with a gap at both ends.
+const EDGE_LENGTH = 2 * PERFORATION_COUNT + 1
 
 function Perforations () {
   const colors = useColors()
   const y = EDGE_HEIGHT / 2
 
   return (
-    <Svg width='100%' height={EDGE_HEIGHT}>
+    <Svg width='100%' height={EDGE_HEIGHT} viewBox={`0 0 ${EDGE_LENGTH} ${EDGE_HEIGHT}`} preserveAspectRatio='none'>
       <Line
-        x1={5}
-        x2='100%'
+        x1={1}
+        x2={EDGE_LENGTH - 1}
         y1={y}
         y2={y}
         stroke={colors.filmForeground}
         strokeWidth={6}
-        strokeDasharray={[7, 7]}
+        strokeDasharray={[1, 1]}
       />
     </Svg>
   )

@@ -5,6 +5,7 @@ import { Icon } from '#app/components/common/icon.jsx'
 import { SegmentGauge } from '#app/components/common/segment-gauge.jsx'
 import { Text } from '#app/components/common/text.jsx'
 import { Touchable } from '#app/components/common/touchable.jsx'
+import { useIsLargeText } from '#app/hooks/use-is-large-text.js'
 import { createThemedStyles } from '#app/styles/theme.jsx'
 import { sizes, spacing } from '#shared/tokens.js'
 
@@ -22,6 +23,7 @@ export const GuestRow = memo(function GuestRow ({ guest, shotsPerGuest, isLast, 
   const styles = useStyles()
   const shotsLeft = shotsPerGuest - guest.shots_used
   const { width } = useWindowDimensions()
+  const isLargeText = useIsLargeText()
   const segmentCount = width < NARROW_WINDOW_WIDTH ? NARROW_SEGMENT_COUNT : shotsPerGuest
   const initial = getInitial(guest.display_name)
   const usage = `${guest.shots_used} taken · ${shotsLeft} left`
@@ -39,16 +41,18 @@ export const GuestRow = memo(function GuestRow ({ guest, shotsPerGuest, isLast, 
             : <Icon name='account-outline' />}
         </View>
         <View style={styles.details}>
-          <Text numberOfLines={1}>{guest.display_name}</Text>
-          <Text variant='secondary'>{usage}</Text>
+          <Text numberOfLines={1} align='left'>{guest.display_name}</Text>
+          <Text variant='secondary' maxFontSizeMultiplier={1.4}>{usage}</Text>
         </View>
-        <SegmentGauge
-          value={Math.ceil(shotsLeft * segmentCount / shotsPerGuest)}
-          total={segmentCount}
-          height={14}
-          fillRatio={0.6}
-          style={styles.gauge}
-        />
+        {!isLargeText && (
+          <SegmentGauge
+            value={Math.ceil(shotsLeft * segmentCount / shotsPerGuest)}
+            total={segmentCount}
+            height={14}
+            fillRatio={0.6}
+            style={styles.gauge}
+          />
+        )}
       </Touchable>
     </View>
   )

@@ -8,6 +8,7 @@ import { Skeleton, SkeletonGroup } from '#app/components/common/skeleton.jsx'
 import { Text } from '#app/components/common/text.jsx'
 import { Touchable } from '#app/components/common/touchable.jsx'
 import { RulesSheets } from '#app/components/rules/rules-sheets.jsx'
+import { useIsLargeText } from '#app/hooks/use-is-large-text.js'
 import {
   buildAlbumPath, buildGuestPath, buildSharePath, buildTestCameraPath, buildUpgradePath
 } from '#app/routes.js'
@@ -16,9 +17,9 @@ import { spacing } from '#shared/tokens.js'
 import { CapacityNotice } from './capacity-notice.jsx'
 import { StatusPanel } from './status-panel.jsx'
 
-// Sized by its label, so that the row wraps at large text sizes.
 function ActionTile (props) {
-  return <TileButton isSizedByLabel {...props} />
+  const isLargeText = useIsLargeText()
+  return <TileButton isSizedByLabel style={isLargeText && styles.halfWidthTile} {...props} />
 }
 
 function ActionTiles ({ event }) {
@@ -70,8 +71,10 @@ function AlbumStrip ({ event }) {
       style={styles.album}
     >
       <View style={styles.albumHeading}>
-        <Text variant='label' style={styles.albumTitle}>Album · {describeAlbum(event)}</Text>
-        <Text variant='label'>Open →</Text>
+        <Text variant='label' maxFontSizeMultiplier={1.3} style={styles.albumTitle}>
+          Album · {describeAlbum(event)}
+        </Text>
+        <Text variant='label' maxFontSizeMultiplier={1.3}>Open →</Text>
       </View>
       <FilmStrip photos={event.cover_photos} />
     </Touchable>
@@ -106,6 +109,7 @@ export function DashboardSkeleton () {
 const styles = StyleSheet.create({
   overview: { gap: spacing.md, paddingBottom: spacing.md },
   tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  halfWidthTile: { flexBasis: '40%' },
   tileSkeleton: { flex: 1 },
   album: { gap: spacing.xs },
   albumHeading: { flexDirection: 'row', gap: spacing.sm },

@@ -1,5 +1,5 @@
 import { memo } from 'react'
-import { StyleSheet, useWindowDimensions, View } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 import { useNavigate } from 'react-router-native'
 
 import { useSession } from '#app/api/session.jsx'
@@ -8,16 +8,15 @@ import { FilmStrip } from '#app/components/common/film-strip.jsx'
 import { Skeleton, SkeletonGroup } from '#app/components/common/skeleton.jsx'
 import { Text } from '#app/components/common/text.jsx'
 import { Touchable } from '#app/components/common/touchable.jsx'
+import { formatDateWithYear } from '#app/components/rules/event-rules.js'
+import { useIsLargeText } from '#app/hooks/use-is-large-text.js'
 import { useRemainingTime } from '#app/hooks/use-remaining-time.js'
 import { buildEventPath } from '#app/routes.js'
 import { formatCount } from '#shared/count-format.js'
-import { formatDateTime, formatDayMonth, formatDuration, MINUTE_MS } from '#shared/time-format.js'
+import { formatDuration, formatTime, MINUTE_MS } from '#shared/time-format.js'
 import { spacing } from '#shared/tokens.js'
 
 import { getNextTransitionTime, STATE_LABELS } from './event-state.js'
-
-// Above this text scale the badge would leave no room for a long word of the name.
-const MAX_INLINE_BADGE_SCALE = 1.3
 
 function RemainingTime ({ targetAt }) {
   const { clock } = useSession()
@@ -25,10 +24,10 @@ function RemainingTime ({ targetAt }) {
 }
 
 function Schedule ({ event }) {
-  if (event.state === 'draft') return `Starts ${formatDateTime(event.starts_at)}`
-  if (event.state === 'revealed') {
-    return `${formatCount(event.photo_count, 'photo')} · ${formatDayMonth(event.starts_at)}`
-  }
+  const startDate = formatDateWithYear(event.starts_at)
+  if (event.state === 'draft') return `Starts ${startDate}, ${formatTime(event.starts_at)}`
+  if (event.state === 'revealed') return `${formatCount(event.photo_count, 'photo')} · ${startDate}`
+
   const verb = event.state === 'live' ? 'Ends' : 'Reveals'
   return <>{verb} in <RemainingTime targetAt={getNextTransitionTime(event)} /></>
 }
@@ -36,7 +35,7 @@ function Schedule ({ event }) {
 export const EventRow = memo(function EventRow ({ event }) {
   const navigate = useNavigate()
   const isLive = event.state === 'live'
-  const isBadgeInline = useWindowDimensions().fontScale <= MAX_INLINE_BADGE_SCALE
+  const isBadgeInline = !useIsLargeText()
 
   return (
     <Touchable onPress={() => navigate(buildEventPath({ eventId: event.id }))} style={styles.row}>

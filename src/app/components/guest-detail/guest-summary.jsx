@@ -3,19 +3,21 @@ import { StyleSheet, View } from 'react-native'
 import { useSession } from '#app/api/session.jsx'
 import { SegmentGauge } from '#app/components/common/segment-gauge.jsx'
 import { Text } from '#app/components/common/text.jsx'
+import { useIsLargeText } from '#app/hooks/use-is-large-text.js'
 import { formatShortDateTime } from '#shared/time-format.js'
 import { spacing } from '#shared/tokens.js'
 
 export function GuestSummary ({ event, guest }) {
   const { clock } = useSession()
+  const isInline = !useIsLargeText()
   const shotsLeft = event.shots_per_guest - guest.shots_used
   const deletedCount = guest.shots_used - guest.photo_count
 
   return (
     <View style={styles.summary}>
-      <View style={styles.countRow}>
+      <View style={isInline && styles.countRow}>
         <Text variant='numeral'>{guest.shots_used}</Text>
-        <View style={styles.details}>
+        <View style={isInline && styles.details}>
           <Text variant='secondary'>
             {`taken, ${shotsLeft} left${deletedCount > 0 ? ` · ${deletedCount} deleted` : ''}`}
           </Text>

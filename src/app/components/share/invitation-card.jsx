@@ -2,6 +2,7 @@ import { useWindowDimensions, View } from 'react-native'
 
 import { QrCode } from '#app/components/common/qr-code.jsx'
 import { Text } from '#app/components/common/text.jsx'
+import { EventName } from '#app/components/events/event-name.jsx'
 import { createThemedStyles } from '#app/styles/theme.jsx'
 import { sizes, spacing } from '#shared/tokens.js'
 
@@ -13,15 +14,17 @@ export function InvitationCard ({ event, hasEnded }) {
 
   return (
     <View style={styles.card}>
-      <Text variant='label' align='center'>{hasEnded ? 'That’s a wrap' : 'You’re the photographer'}</Text>
-      <Text variant='headlineSmall' align='center' style={styles.fullWidth}>{event.name}</Text>
+      <Text variant='label' align='center' maxFontSizeMultiplier={1.3}>
+        {hasEnded ? 'That’s a wrap' : 'You’re the photographer'}
+      </Text>
+      <EventName name={event.name} align='center' style={styles.fullWidth} />
       <QrCode value={event.join_url} size={Math.round(width * QR_WIDTH_RATIO)} label='QR code of the event’s link' />
       <Text variant='secondary' color='text' align='center'>
         {hasEnded
           ? 'Guests who joined scan this to get back to the event.'
-          : `Scan to shoot. No app needed. ${event.shots_per_guest}\u00a0shots\u00a0each.`}
+          : `Scan to shoot. No\u00a0app\u00a0needed. ${event.shots_per_guest}\u00a0shots\u00a0each.`}
       </Text>
-      <Text variant='secondary' align='center' selectable style={styles.fullWidth}>
+      <Text variant='secondary' align='center' selectable maxFontSizeMultiplier={1.3} style={styles.fullWidth}>
         {event.join_url.replace(/^https?:\/\//, '')}
       </Text>
     </View>
