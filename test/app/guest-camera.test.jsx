@@ -1,5 +1,5 @@
 import { describe, expect, jest, test } from '@jest/globals'
-import { act, screen, waitFor } from '@testing-library/react-native'
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
 
 import { createFakeCamera } from '#dev/fakes/camera.jsx'
 
@@ -32,6 +32,18 @@ describe('the shutter', () => {
 
     await screen.findByText('All sent')
     expect(await listHostPhotos(server, event)).toMatchObject([{ look: 'retro', is_selfie: false }])
+  })
+
+  test('ignores the second tap of a double tap that is delivered after the shot', async () => {
+    await openAsGuest(server)
+    fireEvent.press(await findShutter(), { nativeEvent: { timestamp: 1000 } })
+    await findShotsLeft(15)
+    const shutter = await findShutter()
+
+    fireEvent.press(shutter, { nativeEvent: { timestamp: 1120 } })
+
+    // A capture disables the shutter at once.
+    expect(shutter).toBeEnabled()
   })
 
   test('marks a shot of the front camera as a selfie', async () => {

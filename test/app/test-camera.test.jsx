@@ -1,5 +1,5 @@
 import { expect, test } from '@jest/globals'
-import { screen, waitFor } from '@testing-library/react-native'
+import { fireEvent, screen, waitFor } from '@testing-library/react-native'
 
 import { listTestShots } from '#app/components/camera/test-shot-storage.js'
 
@@ -59,6 +59,20 @@ test('never uploads a test shot', async () => {
   await openGalleryWithShot()
 
   expect(network.findRequests(/photos/)).toEqual([])
+})
+
+test('a double tap takes one shot', async () => {
+  const { user } = await openTestCamera()
+  const shutter = await findShutter()
+
+  fireEvent.press(shutter, { nativeEvent: { timestamp: 1000 } })
+  fireEvent.press(shutter, { nativeEvent: { timestamp: 1120 } })
+
+  // Shots are stored in order, so a later one shows that both taps have been handled.
+  await selectOption(user, 'Black and white')
+  await user.press(await findShutter())
+  await waitFor(async () => expect((await listTestShots())[0].look).toBe('bw'))
+  expect(await listTestShots()).toHaveLength(2)
 })
 
 test('lists a test shot after a restart', async () => {

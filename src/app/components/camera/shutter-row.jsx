@@ -1,4 +1,5 @@
 // The camera's bottom row: a slot, the shutter, the front/back switch and the last shot.
+import { useRef } from 'react'
 import { Pressable, StyleSheet, View } from 'react-native'
 import Animated, { useAnimatedStyle, useReducedMotion } from 'react-native-reanimated'
 
@@ -11,6 +12,7 @@ import { useChangeAnimation } from './use-change-animation.js'
 
 const SHUTTER_SIZE = 80
 const DROP_DISTANCE = 72
+const DOUBLE_TAP_INTERVAL_MS = 300
 
 export function ShutterRow ({ camera, leading, canShoot, isEmpty, onShoot, trailing }) {
   return (
@@ -33,13 +35,24 @@ export function ShutterRow ({ camera, leading, canShoot, isEmpty, onShoot, trail
 
 // It dims only when the roll is empty: dimming between two shots would flicker.
 function Shutter ({ disabled, isEmpty, onPress }) {
+  const lastPressTimeRef = useRef(-Infinity)
+
+  // Compares the times of the touches, because rendering a shot blocks the thread, and can delay a
+  // second tap until the shutter is enabled again. A click has no `nativeEvent.timestamp`.
+  function handlePress (event) {
+    const pressTime = event.nativeEvent.timestamp ?? event.timeStamp
+    if (Math.abs(pressTime - lastPressTimeRef.current) < DOUBLE_TAP_INTERVAL_MS) return
+    lastPressTimeRef.current = pressTime
+    onPress()
+  }
+
   return (
     <Pressable
       role='button'
       aria-label='Take photo'
       disabled={disabled}
       style={[styles.ring, isEmpty && styles.emptyRing]}
-      onPress={onPress}
+      onPress={handlePress}
     >
       {({ pressed }) => (
         <View style={[styles.disc, pressed && styles.pressedDisc, isEmpty && styles.emptyDisc]} />
