@@ -69,6 +69,18 @@ test('downloads an archive that was rebuilt after a deletion', async () => {
   expect(await screen.findByText('Downloaded')).toBeOnTheScreen()
 })
 
+test('keeps the photo count of the downloaded file after a deletion', async () => {
+  const { user, event, photos } = await openExportSheet()
+  await pressButton(user, 'Download')
+  await screen.findByText('Downloaded')
+  const body = { status: 'building', photo_count: 2, expires_at: '2031-06-19T12:00:00.000Z' }
+  network.intercept(/GET .*\/export$/, { status: 200, body })
+
+  await server.deletePhoto(event, photos[0])
+
+  expect(await screen.findByText(/until .* Jun/)).toHaveTextContent(/^3 photos/)
+})
+
 test('replaces an expired link', async () => {
   const { user } = await openExportSheet()
   const restore = network.intercept(/GET \/exports/, createErrorResponse(410, 'export_expired'))

@@ -2,7 +2,7 @@ import { expect, jest, test } from '@jest/globals'
 import { screen, waitFor } from '@testing-library/react-native'
 import { Linking } from 'react-native'
 
-import { createAlbum, openAlbum } from './support/album.js'
+import { createAlbum, findTiles, openAlbum } from './support/album.js'
 import { findButton, pressButton } from './support/controls.js'
 import { network } from './support/network.js'
 import { setUpServer } from './support/server.js'
@@ -77,4 +77,17 @@ test('explains a full phone', async () => {
   await pressButton(user, 'Save to Photos')
 
   expect(await screen.findByText(/Your phone is out of space/)).toBeOnTheScreen()
+})
+
+test('counts a photo that was saved from the viewer', async () => {
+  const { event } = await createAlbum(server, { isRevealed: true })
+  const { user } = await openAlbum(event)
+  await user.press((await findTiles())[0])
+  await pressButton(user, 'Save to Photos')
+  await findButton('Saved')
+  await pressButton(user, 'Close')
+
+  await pressButton(user, 'Save all')
+
+  expect(await screen.findByText('Partly saved')).toBeOnTheScreen()
 })

@@ -23,8 +23,10 @@ export function ExportButton ({ event, style }) {
   const albumExport = request.isSuccess ? exportQuery.data : undefined
   const download = useTransfer({
     scopeId: 'export',
-    run: options =>
-      downloadArchive({ files, url: albumExport.url, fileName: albumExport.file_name, ...options }),
+    async run (options) {
+      const { url, file_name: fileName, photo_count: photoCount } = albumExport
+      return { path: await downloadArchive({ files, url, fileName, ...options }), photoCount }
+    },
     onSuccess: () => telemetry.report('export_downloaded')
   })
   const isDownloading = download.status === 'pending'
@@ -45,7 +47,7 @@ export function ExportButton ({ event, style }) {
   }
 
   function shareFile () {
-    sharing.shareFile({ path: download.result, type: 'application/zip' }).catch(showError)
+    sharing.shareFile({ path: download.result.path, type: 'application/zip' }).catch(showError)
   }
 
   return (

@@ -89,7 +89,9 @@ function BuildView ({ albumExport, onClose, children }) {
 }
 
 function DownloadView ({ albumExport, download, onShareFile, onClose, children }) {
-  const { status, progress, error } = download
+  const { status, progress, error, result } = download
+  // A late shot or a deletion changes the export, and not a file that is already downloaded.
+  const photoCount = result?.photoCount ?? albumExport.photo_count
   const totalBytes = progress?.totalBytes ?? albumExport.bytes
   const isPartial = progress && status !== 'success'
 
@@ -102,7 +104,7 @@ function DownloadView ({ albumExport, download, onShareFile, onClose, children }
         isRunning={status === 'pending'}
       />
       <Text variant='secondary'>
-        {`${formatCount(albumExport.photo_count, 'photo')} in the order they were taken. ` +
+        {`${formatCount(photoCount, 'photo')} in the order they were taken. ` +
           `The link works for anyone until ${formatDate(albumExport.expires_at)}.`}
       </Text>
       <FieldError message={error && describeError(error)} />

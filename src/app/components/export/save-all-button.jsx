@@ -76,7 +76,7 @@ export function SaveAllButton ({ photos, totalCount, isComplete, guestName, styl
 // The start button stays while it runs, so that a double tap does not reach Cancel.
 function SavingView ({ transfer, savedCount, totalCount, guestName, canStart, onClose }) {
   const isRunning = transfer.status === 'pending'
-  const idleLabel = savedCount > 0 ? 'Paused' : 'Ready to save'
+  const idleLabel = savedCount > 0 ? 'Partly saved' : 'Ready to save'
   const remainingCount = formatNumber(totalCount - savedCount)
   const startLabel = savedCount > 0 ? `Save the other ${remainingCount}` : 'Save to Photos'
   const subject = formatCount(totalCount, 'photo') + (guestName ? ` by ${guestName}` : '')
