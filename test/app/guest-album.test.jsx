@@ -44,7 +44,30 @@ async function openWithRefusedShot () {
   return app
 }
 
+async function storeRefusedShots ({ joinCode, shotCount, refusalCode }) {
+  const storage = createGuestStorage({ joinCode, files: createFakeFiles() })
+  for (let index = 0; index < shotCount; index++) {
+    await storage.writeShot({
+      clientId: `shot-${index}`,
+      status: 'refused',
+      refusalCode,
+      takenAt: '2027-06-19T18:00:00.000Z',
+      tile: 'data:image/jpeg;base64,AAAA'
+    })
+  }
+}
+
 describe('My roll', () => {
+  test('names the upload deadline while a shot is pending after the end', async () => {
+    const { event, user } = await openAsGuest(server, { reveal_mode: 'delayed', reveal_delay_hours: 5 })
+    network.intercept(/PUT /, 'fail')
+    await takeShot({ user, expectedShotsLeft: 15 })
+
+    await server.endEvent(event)
+
+    expect(await screen.findByText(/Get online by .* to send 1 shot/)).toBeOnTheScreen()
+  })
+
   test('marks each shot as sent or pending', async () => {
     const { user } = await openAsGuest(server, { shotCount: 2 })
     network.intercept(/PUT /, 'fail')
@@ -196,17 +219,26 @@ describe('a refused shot', () => {
 
   test('is listed without a date for saving when its deleted event is not cached', async () => {
     const joinCode = '7KQ2MXD94R'
-    await createGuestStorage({ joinCode, files: createFakeFiles() }).writeShot({
-      clientId: 'shot',
-      status: 'refused',
-      refusalCode: 'not_found',
-      takenAt: '2027-06-19T18:00:00.000Z',
-      tile: 'data:image/jpeg;base64,AAAA'
-    })
+    await storeRefusedShots({ joinCode, shotCount: 1, refusalCode: 'not_found' })
 
     await openInvitation({ join_code: joinCode })
 
     expect(await screen.findByText('Kept on this phone.')).toBeOnTheScreen()
+  })
+
+  test('is listed on request when three others come before it', async () => {
+    const refusalMessage = 'It reached us after the event closed.'
+    async function prepare (event) {
+      await storeRefusedShots({ joinCode: event.join_code, shotCount: 4, refusalCode: 'event_ended' })
+      await server.revealEvent(event)
+    }
+    const { user } = await openAsGuest(server, { prepare })
+    await findTab('Everyone 0')
+    expect(screen.getAllByText(refusalMessage)).toHaveLength(3)
+
+    await pressButton(user, 'Show all 4')
+
+    expect(screen.getAllByText(refusalMessage)).toHaveLength(4)
   })
 
   test('can be saved by a removed guest once the host has revealed early', async () => {

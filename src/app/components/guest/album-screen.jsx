@@ -15,6 +15,7 @@ import { useDeviceHeaders } from '#app/guest/guest-sessions-provider.jsx'
 import { useServices } from '#app/hooks/use-services.js'
 import { formatCount } from '#shared/count-format.js'
 import { createGuestAlbum } from '#shared/guest/album.js'
+import { describeEmptyAlbum } from '#shared/guest/wording.js'
 import { spacing } from '#shared/tokens.js'
 
 import { AlbumTabs } from './album-tabs.jsx'
@@ -79,7 +80,7 @@ export function AlbumScreen ({ session, snapshot, onBackToCamera }) {
   )
 
   const emptyState = (
-    <EmptyAlbum status={status} isOwn={tabId === 'own'} isLive={isLive} onRetry={() => session.wake()} />
+    <EmptyAlbum status={status} isOwn={tabId === 'own'} snapshot={snapshot} onRetry={() => session.wake()} />
   )
 
   const renderActions = photo => (
@@ -95,7 +96,7 @@ export function AlbumScreen ({ session, snapshot, onBackToCamera }) {
       <View aria-hidden={photoId !== null} style={styles.screen}>
         <Page
           header={<Header onBack={onBackToCamera}><RecoveryLinkButton session={session} /></Header>}
-          banner={<GuestBanner snapshot={snapshot} />}
+          banner={<GuestBanner session={session} snapshot={snapshot} />}
           footer={isLive && <BackToCameraButton onPress={onBackToCamera} />}
           isScrollable={false}
         >
@@ -126,16 +127,19 @@ export function AlbumScreen ({ session, snapshot, onBackToCamera }) {
   )
 }
 
-function EmptyAlbum ({ status, isOwn, isLive, onRetry }) {
+function EmptyAlbum ({ status, isOwn, snapshot, onRetry }) {
   if (status === 'error') return <ErrorState error={{ code: 'network_error' }} onRetry={onRetry} />
   if (isOwn) return <EmptyState title='Nothing on this roll' message='You have no shots in the album.' />
-
-  const message = isLive ? 'Be the first to take one.' : 'Nobody took a photo at this event.'
-  return <EmptyState title='No photos here' message={message} />
+  return <EmptyState title='No photos here' message={describeEmptyAlbum(snapshot)} />
 }
 
 const styles = StyleSheet.create({
   screen: { flex: 1 },
-  heading: { gap: spacing.md, paddingHorizontal: spacing.page, paddingBottom: spacing.xs },
+  heading: {
+    gap: spacing.md,
+    paddingHorizontal: spacing.page,
+    paddingTop: spacing.sm,
+    paddingBottom: spacing.xs
+  },
   title: { gap: spacing.xs }
 })

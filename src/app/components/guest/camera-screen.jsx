@@ -75,7 +75,7 @@ export function CameraScreen ({ session, snapshot, onOpenPhotos }) {
             <IconButton icon='close' label='Dismiss' onPress={() => session.dismissLookNotice()} />
           </Notice>
         )}
-        <GuestBanner snapshot={snapshot} />
+        <GuestBanner session={session} snapshot={snapshot} />
       </View>
     </>
   )
@@ -115,6 +115,6 @@ export function CameraScreen ({ session, snapshot, onOpenPhotos }) {
 }
 
 const styles = StyleSheet.create({
-  notices: { position: 'absolute', right: spacing.md, bottom: spacing.sm, left: spacing.md, gap: spacing.xs },
+  notices: { position: 'absolute', right: spacing.page, bottom: spacing.sm, left: spacing.page, gap: spacing.xs },
   lookNotice: { paddingVertical: spacing.xs, paddingLeft: spacing.page, paddingRight: 0 }
 })

@@ -1,16 +1,14 @@
 import { Banner, ReconnectingBanner } from '#app/components/layout/banner.jsx'
+import { describeReconnecting } from '#shared/guest/wording.js'
 import { getErrorMessage } from '#shared/messages.js'
 
-// Shots upload only while the app runs.
-function getReconnectingMessage ({ pendingCount, screen, shotsLeft }) {
-  if (pendingCount > 0) return 'Reconnecting… keep Unspool open'
-  if (screen === 'camera' && shotsLeft > 0) return 'Reconnecting… you can keep shooting'
-}
-
 /** Warns of shots that are only in memory, or else of a lost connection. */
-export function GuestBanner ({ snapshot }) {
+export function GuestBanner ({ session, snapshot }) {
   if (snapshot.hasUnsavedShots) {
     return <Banner icon='alert-outline' message={getErrorMessage('storage_full')} />
   }
-  return snapshot.isReconnecting && <ReconnectingBanner message={getReconnectingMessage(snapshot)} />
+  if (!snapshot.isReconnecting) return null
+
+  const message = describeReconnecting(snapshot, { now: session.now(), clientName: 'Unspool' })
+  return <ReconnectingBanner message={message} />
 }

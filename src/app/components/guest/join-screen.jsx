@@ -73,7 +73,7 @@ export function JoinScreen ({ session, snapshot }) {
   return (
     <Page
       header={<Header />}
-      banner={<GuestBanner snapshot={snapshot} />}
+      banner={<GuestBanner session={session} snapshot={snapshot} />}
       footer={(
         <Button label='Pick up the camera' icon='camera-outline' isBusy={isJoining} onPress={joinEvent} />
       )}

@@ -1,8 +1,9 @@
 import { useMutation } from '@tanstack/react-query'
+import { useState } from 'react'
 import { View } from 'react-native'
 
 import { assertPermission } from '#app/album/save-photos.js'
-import { IconButton } from '#app/components/common/button.jsx'
+import { Button, IconButton } from '#app/components/common/button.jsx'
 import { showError, showSuccess } from '#app/components/common/flash-messages.jsx'
 import { FramedSection } from '#app/components/common/framed-section.jsx'
 import { Text } from '#app/components/common/text.jsx'
@@ -15,9 +16,14 @@ import { sizes, spacing } from '#shared/tokens.js'
 
 import { ShotPicture } from './shot-picture.jsx'
 
+// A whole roll can be refused, and its list would push the album out of view.
+const MAX_COLLAPSED_ROW_COUNT = 3
+
 /** The shots that the server refused. They stay on the phone, and can be saved after the reveal. */
 export function RefusedShots ({ session, snapshot: { refusedTiles, canSaveRefused, event } }) {
   const styles = useStyles()
+  const [isExpanded, setIsExpanded] = useState(false)
+  const visibleTiles = isExpanded ? refusedTiles : refusedTiles.slice(0, MAX_COLLAPSED_ROW_COUNT)
   if (refusedTiles.length === 0) return null
 
   return (
@@ -25,7 +31,7 @@ export function RefusedShots ({ session, snapshot: { refusedTiles, canSaveRefuse
       <Text variant='secondary' style={styles.note}>
         {describeRefusedShots({ canSaveRefused, event }, session.now())}
       </Text>
-      {refusedTiles.map(shot => (
+      {visibleTiles.map(shot => (
         <View key={shot.clientId} style={styles.row}>
           <View style={styles.picture}><ShotPicture shot={shot} /></View>
           <View style={styles.text}>
@@ -37,6 +43,14 @@ export function RefusedShots ({ session, snapshot: { refusedTiles, canSaveRefuse
           )}
         </View>
       ))}
+      {visibleTiles.length < refusedTiles.length && (
+        <Button
+          label={`Show all ${refusedTiles.length}`}
+          variant='ghost'
+          isCompact
+          onPress={() => setIsExpanded(true)}
+        />
+      )}
     </FramedSection>
   )
 }

@@ -35,7 +35,7 @@ export function RollScreen ({ session, snapshot, onBackToCamera }) {
   return (
     <Page
       header={header}
-      banner={<GuestBanner snapshot={snapshot} />}
+      banner={<GuestBanner session={session} snapshot={snapshot} />}
       footer={isLive ? <BackToCameraButton onPress={onBackToCamera} /> : calendarButton}
     >
       <RevealCountdown event={event} label={isHostOnly ? 'Developing · ready in' : undefined} clock={session} />

@@ -25,7 +25,7 @@ function StatusScreen ({ session, snapshot, header = <Header />, footer, childre
   return (
     <Page
       header={header}
-      banner={snapshot ? <GuestBanner snapshot={snapshot} /> : null}
+      banner={snapshot ? <GuestBanner session={session} snapshot={snapshot} /> : null}
       footer={footer}
     >
       <EmptyState label={snapshot?.event?.name} {...content}>{children}</EmptyState>
@@ -39,6 +39,7 @@ export function NotStartedScreen ({ session, snapshot }) {
 
   return (
     <StatusScreen
+      session={session}
       snapshot={snapshot}
       icon='clock-outline'
       title={`Starts at ${formatTime(startsAt)} on ${formatDate(startsAt)}`}
@@ -52,9 +53,10 @@ export function NotStartedScreen ({ session, snapshot }) {
   )
 }
 
-export function EventFullScreen ({ snapshot }) {
+export function EventFullScreen ({ session, snapshot }) {
   return (
     <StatusScreen
+      session={session}
       snapshot={snapshot}
       icon='account-group-outline'
       title={getErrorMessage('event_full')}
@@ -65,9 +67,10 @@ export function EventFullScreen ({ snapshot }) {
   )
 }
 
-export function EventEndedScreen ({ snapshot }) {
+export function EventEndedScreen ({ session, snapshot }) {
   return (
     <StatusScreen
+      session={session}
       snapshot={snapshot}
       icon='flag-checkered'
       title={getErrorMessage('event_ended')}
