@@ -203,6 +203,13 @@ export const scenarios = {
     buttonNames: EXPORT,
     expectedText: /^17 \/ /
   }),
+  'export-paused': environment => showAfterPressing(environment, {
+    prepare: app => app.route('**/exports/*', route => (
+      route.request().headers().range.startsWith('bytes=0-') ? route.continue() : route.abort()
+    )),
+    buttonNames: EXPORT,
+    expectedText: 'Paused'
+  }),
   'export-downloaded': environment =>
     showAfterPressing(environment, { guestCount: 1, buttonNames: EXPORT, expectedText: 'Downloaded' }),
   'export-phone-full': environment => showAfterPressing(environment, {
@@ -236,8 +243,8 @@ export const scenarios = {
 }
 
 for (const name of [
-  'album-developing', 'album-filtered-long-names', 'viewer', 'save-all-denied',
-  'export-ready', 'guest', 'inbox'
+  'album-developing', 'album-filter', 'album-filtered-long-names', 'album-jump', 'viewer',
+  'save-all-denied', 'export-ready', 'guest', 'inbox'
 ]) {
   scenarios[`large-text-${name}`] = withLargeText(scenarios[name])
 }

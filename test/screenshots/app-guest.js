@@ -70,6 +70,22 @@ async function openListWithPastEvent (environment) {
   return page
 }
 
+async function openAlbumWithRefusedShots (environment) {
+  const { page } = await shootOffline(environment)
+  environment.server.clock.advance(20 * HOUR_MS)
+  await page.unrouteAll()
+  return resolveOnHeading(page, 'Not in the album')
+}
+
+// `handler` answers the requests for everyone's photos.
+async function openAlbumWithRoute (environment, handler) {
+  const { page, event } = await openAsGuest(environment, { prepare: environment.server.endEvent })
+  await page.route(url => url.pathname.endsWith('/photos') && !url.searchParams.has('guest_id'), handler)
+  await environment.server.revealEvent(event)
+  await page.getByRole('tab', { name: 'Everyone' }).waitFor()
+  return page
+}
+
 // Runs in the page.
 function refuseDeviceToken () {
   const { setItem } = window.Storage.prototype
@@ -236,12 +252,11 @@ export const scenarios = {
     return resolveOnHeading(page, 'No photos here')
   },
 
-  async 'album-refused-shots' (environment) {
-    const { page } = await shootOffline(environment)
-    environment.server.clock.advance(20 * HOUR_MS)
-    await page.unrouteAll()
-    return resolveOnHeading(page, 'Not in the album')
-  },
+  'album-refused-shots': openAlbumWithRefusedShots,
+
+  'album-loading': environment => openAlbumWithRoute(environment, ignoreRequest),
+
+  'album-error': environment => openAlbumWithRoute(environment, abortRequest),
 
   viewer: openOtherGuestsPhoto,
 
@@ -266,9 +281,13 @@ export const scenarios = {
   },
 
   'joined-events-past': openListWithPastEvent,
-  'joined-events-remove': withButtonPresses(openListWithPastEvent, 'Remove Picos weekend')
+  'joined-events-remove': withButtonPresses(openListWithPastEvent, 'Remove Picos weekend'),
+  'joined-events-remove-refused': withButtonPresses(openAlbumWithRefusedShots, 'Back', 'Remove Picos weekend')
 }
 
-for (const name of ['join', 'camera', 'camera-roll-finished', 'roll-offline', 'album-refused-shots']) {
+for (const name of [
+  'join', 'join-camera-denied', 'not-started', 'camera', 'camera-roll-finished', 'roll-offline',
+  'album-refused-shots', 'viewer', 'joined-events-past'
+]) {
   scenarios[`large-text-${name}`] = withLargeText(scenarios[name])
 }

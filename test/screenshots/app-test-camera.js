@@ -45,6 +45,7 @@ export const scenarios = {
   'gallery-empty': withButtonPresses(openTestCamera, 'Test shots'),
   gallery: openGalleryWithShots,
   comparison: openComparison,
+  'large-text-comparison': withLargeText(openComparison),
   delete: withButtonPresses(openComparison, 'Delete'),
   denied: environment => openWithAccessError(environment, 'camera_denied'),
   missing: environment => openWithAccessError(environment, 'camera_missing')

@@ -14,6 +14,7 @@ import { Button, TileButton } from '#app/components/common/button.jsx'
 import { showError } from '#app/components/common/flash-messages.jsx'
 import { Text } from '#app/components/common/text.jsx'
 import { Header } from '#app/components/layout/header.jsx'
+import { useIsLargeText } from '#app/hooks/use-is-large-text.js'
 import { useServices } from '#app/hooks/use-services.js'
 import { LOOK_IDS, LOOKS } from '#shared/looks/catalog.js'
 import { spacing } from '#shared/tokens.js'
@@ -34,7 +35,8 @@ function TestCamera ({ look, lastShot, onChangeLook, onOpenGallery }) {
   const [isPickerOpen, setIsPickerOpen] = useState(false)
   const camera = useCamera({ isPaused: isPickerOpen })
   const addShot = useAddTestShot()
-  const header = <Header title='Test camera' caption='Never uploaded' />
+  const isLargeText = useIsLargeText()
+  const header = <Header title='Test camera' caption={!isLargeText && 'Never uploaded'} />
 
   function takeShot (captureFrame) {
     const onError = () => showError('That test shot didn’t save. Try again.')

@@ -34,8 +34,8 @@ export function AlbumSummary ({ event, photos, totalCount, isComplete, guestName
 }
 
 const styles = StyleSheet.create({
-  summary: { paddingHorizontal: spacing.page },
-  countdown: { marginTop: spacing.sm, marginBottom: spacing.md },
+  summary: { paddingHorizontal: spacing.page, paddingTop: spacing.sm },
+  countdown: { marginBottom: spacing.md },
   countRow: { flexDirection: 'row', alignItems: 'center' },
   clear: { marginRight: -spacing.md },
   count: { flex: 1, minWidth: 0 }

@@ -29,7 +29,7 @@ export function TestShotComparison ({ shot, onClose }) {
   )
   const footer = (
     <>
-      <Text variant='secondary' align='center'>{LOOKS[look].description}</Text>
+      <Text variant='secondary' align='center' maxFontSizeMultiplier={1.3}>{LOOKS[look].description}</Text>
       <LookPicker looks={LOOK_IDS} sources={sources} value={look} onChange={setLook} style={styles.picker} />
     </>
   )

@@ -6,6 +6,7 @@ import { DisplayPanel } from '#app/components/common/display-panel.jsx'
 import { Icon } from '#app/components/common/icon.jsx'
 import { Text } from '#app/components/common/text.jsx'
 import { Touchable } from '#app/components/common/touchable.jsx'
+import { useIsLargeText } from '#app/hooks/use-is-large-text.js'
 import { buildGuestPath } from '#app/routes.js'
 import { createThemedStyles } from '#app/styles/theme.jsx'
 import { formatCount } from '#shared/count-format.js'
@@ -42,8 +43,10 @@ function describeUnsentShots ({ pendingCount, refusedTiles }) {
 export function JoinedEventRow ({ joinedEvent: { joinCode, snapshot, canRemove }, isFirst, onRemove }) {
   const styles = useStyles()
   const navigate = useNavigate()
+  const isLargeText = useIsLargeText()
   const { numeral, icon, text } = getSummary(snapshot)
-  const description = [text, describeUnsentShots(snapshot)].filter(Boolean).join(' · ')
+  const unsentText = describeUnsentShots(snapshot)
+  const description = unsentText ? `${text} · ${unsentText}` : text
 
   return (
     <View style={[styles.row, !isFirst && styles.divider]}>
@@ -52,12 +55,15 @@ export function JoinedEventRow ({ joinedEvent: { joinCode, snapshot, canRemove }
         style={styles.summary}
         onPress={() => navigate(buildGuestPath({ joinCode }))}
       >
-        <DisplayPanel style={styles.display}>
-          {icon ? <Icon name={icon} /> : <Text variant='numeralSmall' allowFontScaling={false}>{numeral}</Text>}
-        </DisplayPanel>
+        {!isLargeText && (
+          <DisplayPanel style={styles.display}>
+            {icon ? <Icon name={icon} /> : <Text variant='numeralSmall' allowFontScaling={false}>{numeral}</Text>}
+          </DisplayPanel>
+        )}
         <View style={styles.text}>
           <Text variant='bodyBold' numberOfLines={2}>{snapshot.event.name}</Text>
-          <Text variant='secondary'>{description}</Text>
+          <Text variant='secondary'>{text}</Text>
+          {unsentText && <Text variant='secondary' color='accentText'>{unsentText}</Text>}
         </View>
         {!canRemove && <Icon name='chevron-right' size={20} color='textSecondary' />}
       </Touchable>
