@@ -3,8 +3,9 @@
   background: var(--color-divider);
 }
 
+/* A row clips what lies outside it, so the focus ring is drawn inside the tile. */
 .photo-tile:focus-visible {
-  z-index: 1;
+  outline: none;
 }
 
 .photo-tile:focus-visible::after {
