@@ -63,7 +63,8 @@ test('a sheet opens again after its backdrop closed it', async t => {
   await pressButton(app, 'End now')
   await app.getByRole('button', { name: 'Cancel' }).hover()
 
-  await app.touchscreen.tap(195, 200)
+  // The locator waits for the backdrop, which takes no touch until the sheet starts to rise.
+  await app.getByLabel('Dismiss').tap({ position: { x: 195, y: 200 } })
   await app.getByRole('dialog').waitFor({ state: 'detached' })
 
   await pressButton(app, 'End now')
