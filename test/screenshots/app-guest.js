@@ -66,8 +66,7 @@ async function openAlbum (environment, options) {
 async function openListWithPastEvent (environment) {
   const page = await openAlbum(environment)
   await pressButton(page, 'Back')
-  await page.getByRole('heading', { name: 'Your rolls' }).scrollIntoViewIfNeeded()
-  return page
+  return resolveOnHeading(page, 'Your rolls')
 }
 
 async function openAlbumWithRefusedShots (environment) {

@@ -14,6 +14,8 @@ import { durationsMs, spacing } from '#shared/tokens.js'
 import { PhotoPager } from './photo-pager.jsx'
 
 const MIN_COUNTER_DIGITS = 2
+// The caption does not scroll, so larger text would leave a small phone no room for the photo.
+const CAPTION_PROPS = { maxFontSizeMultiplier: 1.3 }
 
 /**
  * Covers the screen with one photo. Render it as the page's last sibling, so that the grid below
@@ -60,8 +62,8 @@ export function PhotoViewer ({
     <>
       <View style={styles.caption}>
         <View style={styles.fill}>
-          <Text variant='title' numberOfLines={1}>{photo.guest_name}</Text>
-          <Text variant='secondary'>{formatDateTime(photo.taken_at)}</Text>
+          <Text variant='title' numberOfLines={1} {...CAPTION_PROPS}>{photo.guest_name}</Text>
+          <Text variant='secondary' {...CAPTION_PROPS}>{formatDateTime(photo.taken_at)}</Text>
         </View>
         <Badge label={LOOKS[photo.look].label} />
       </View>
