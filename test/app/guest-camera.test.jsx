@@ -143,7 +143,7 @@ describe('the offline queue', () => {
 
     await phone.setOnline(true)
 
-    await findButton(/14 shots left$/)
+    await screen.findByLabelText(/14 shots left$/)
     expect(await listHostPhotos(server, event)).toHaveLength(2)
   })
 
