@@ -104,7 +104,7 @@ function DownloadView ({ albumExport, download, onShareFile, onClose, children }
         isRunning={status === 'pending'}
       />
       <Text variant='secondary'>
-        {`${formatCount(photoCount, 'photo')} in the order they were taken. ` +
+        {`${formatCount(photoCount, 'photo')}${photoCount > 1 ? ' in the order they were taken' : ''}. ` +
           `The link works for anyone until ${formatDate(albumExport.expires_at)}.`}
       </Text>
       <FieldError message={error && describeError(error)} />
