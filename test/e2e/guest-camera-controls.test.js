@@ -6,6 +6,15 @@ import {
 } from './support/guest-driver.js'
 import { openScriptedCamera, waitForCameraRestart } from './support/guest-fixture.js'
 
+/** Clicks the shutter with an event dated `timestampMs`, as one that a busy page receives late. */
+async function clickShutterAt (page, timestampMs) {
+  const devtools = await page.context().newCDPSession(page)
+  const { x, y, width, height } = await getShutter(page).boundingBox()
+  const click = { x: x + width / 2, y: y + height / 2, button: 'left', clickCount: 1, timestamp: timestampMs / 1000 }
+  await devtools.send('Input.dispatchMouseEvent', { ...click, type: 'mousePressed' })
+  await devtools.send('Input.dispatchMouseEvent', { ...click, type: 'mouseReleased' })
+}
+
 test('takes one shot for a double tap', async t => {
   const { page, getShotsUsed } = await openScriptedCamera(t)
 
@@ -15,6 +24,20 @@ test('takes one shot for a double tap', async t => {
     shutter.click()
   })
   await waitForShotsLeft(page, 15)
+  await waitForShutter(page)
+  await waitForAllSent(page)
+
+  assert.equal(await getShotsUsed(), 1)
+})
+
+test('ignores the second tap of a double tap that is delivered after the shot', async t => {
+  const { page, getShotsUsed } = await openScriptedCamera(t)
+  const firstTapMs = Date.now()
+  await clickShutterAt(page, firstTapMs)
+  await waitForShotsLeft(page, 15)
+  await waitForShutter(page)
+
+  await clickShutterAt(page, firstTapMs + 120)
   await waitForShutter(page)
   await waitForAllSent(page)
 

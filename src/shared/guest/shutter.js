@@ -5,7 +5,7 @@ import { createCodedError } from '../coded-error.js'
 import { createStore } from '../store.js'
 import { countShots } from './roll.js'
 
-const DOUBLE_TAP_INTERVAL_MS = 400
+const DEBOUNCE_MS = 400
 
 export function createShutter ({ shotStore, invitations, tabs, serverClock, clock, createId }) {
   const store = createStore({ isStoring: false, isDebouncing: false })
@@ -42,7 +42,7 @@ export function createShutter ({ shotStore, invitations, tabs, serverClock, cloc
       const takenAt = new Date(serverClock.now()).toISOString()
       const rulesFetchedAt = invitations.getSnapshot().invitation.server_time
       store.update({ isStoring: true, isDebouncing: true })
-      debounceTimer.start(() => store.update({ isDebouncing: false }), DOUBLE_TAP_INTERVAL_MS)
+      debounceTimer.start(() => store.update({ isDebouncing: false }), DEBOUNCE_MS)
 
       try {
         const { image, tile, isSelfie } = await captureImage({ capture, look })

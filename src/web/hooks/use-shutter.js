@@ -1,5 +1,6 @@
 import { useState } from 'preact/hooks'
 
+import { createDoubleTapFilter } from '#shared/double-tap.js'
 import { useCamera, useCameraSnapshot, useServices, useSessionSnapshot } from './use-services.js'
 
 const VIBRATION_MS = 15
@@ -12,10 +13,11 @@ export function useShutter () {
   const { status } = useCameraSnapshot()
   const [exposureCount, setExposureCount] = useState(0)
   const [errorCode, setErrorCode] = useState(null)
+  const [acceptTap] = useState(createDoubleTapFilter)
   const isEnabled = canShoot && status === 'ready'
 
-  async function releaseShutter () {
-    if (!isEnabled) return
+  async function releaseShutter (event) {
+    if (!isEnabled || !acceptTap(event.timeStamp)) return
     setExposureCount(exposureCount + 1)
     setErrorCode(null)
     navigator.vibrate?.(VIBRATION_MS)

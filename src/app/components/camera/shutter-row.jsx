@@ -1,18 +1,18 @@
 // The camera's bottom row: a slot, the shutter, the front/back switch and the last shot.
-import { useRef } from 'react'
+import { useState } from 'react'
 import { Pressable, StyleSheet, View } from 'react-native'
 import Animated, { useAnimatedStyle, useReducedMotion } from 'react-native-reanimated'
 
 import { IconButton } from '#app/components/common/button.jsx'
 import { Icon } from '#app/components/common/icon.jsx'
 import { Touchable } from '#app/components/common/touchable.jsx'
+import { createDoubleTapFilter } from '#shared/double-tap.js'
 import { colors, sizes, spacing } from '#shared/tokens.js'
 
 import { useChangeAnimation } from './use-change-animation.js'
 
 const SHUTTER_SIZE = 80
 const DROP_DISTANCE = 72
-const DOUBLE_TAP_INTERVAL_MS = 300
 
 export function ShutterRow ({ camera, leading, canShoot, isEmpty, onShoot, trailing }) {
   return (
@@ -35,15 +35,11 @@ export function ShutterRow ({ camera, leading, canShoot, isEmpty, onShoot, trail
 
 // It dims only when the roll is empty: dimming between two shots would flicker.
 function Shutter ({ disabled, isEmpty, onPress }) {
-  const lastPressTimeRef = useRef(-Infinity)
+  const [acceptTap] = useState(createDoubleTapFilter)
 
-  // Compares the times of the touches, because rendering a shot blocks the thread, and can delay a
-  // second tap until the shutter is enabled again. A click has no `nativeEvent.timestamp`.
+  // A click has no `nativeEvent.timestamp`.
   function handlePress (event) {
-    const pressTime = event.nativeEvent.timestamp ?? event.timeStamp
-    if (Math.abs(pressTime - lastPressTimeRef.current) < DOUBLE_TAP_INTERVAL_MS) return
-    lastPressTimeRef.current = pressTime
-    onPress()
+    if (acceptTap(event.nativeEvent.timestamp ?? event.timeStamp)) onPress()
   }
 
   return (
