@@ -164,6 +164,7 @@ test('explains a shot that arrives more than two hours after the end', async t =
   server.clock.set(new Date(Date.parse(event.ends_at) + 2.1 * HOUR_MS))
 
   await setOffline(false)
+  await page.getByRole('radio', { name: 'My roll' }).check()
 
   const refusedShots = page.getByRole('region', { name: 'Not in the album' })
   await refusedShots.getByText('It reached us after the event closed.').waitFor()
