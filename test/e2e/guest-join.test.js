@@ -3,7 +3,7 @@ import { test } from 'node:test'
 
 import { createEnvironment } from './support/environment.js'
 import {
-  getShotsLeft, joinAsGuest, selectLook, submitJoinForm, takeShot, waitForHeading, waitForShutter
+  getShotsLeft, joinAsGuest, selectLook, submitJoinForm, takeShot, waitForHeading, waitForShotsLeft, waitForShutter
 } from './support/guest-driver.js'
 import {
   abortRoute, fillEvent, leaveRouteUnanswered, listGuestNames, openInvitation, openLiveEvent, openWithRoute
@@ -67,6 +67,7 @@ test('keeps the camera running when the join request fails after the server has 
   const route = await routePromise
   await route.fetch()
   await environment.server.updateEvent(event, { shots_per_guest: 24 })
+  await waitForShotsLeft(page, 24)
   await waitForShutter(page)
 
   await Promise.all([page.waitForEvent('requestfailed'), route.abort()])
