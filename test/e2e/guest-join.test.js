@@ -3,7 +3,8 @@ import { test } from 'node:test'
 
 import { createEnvironment } from './support/environment.js'
 import {
-  getShotsLeft, joinAsGuest, selectLook, submitJoinForm, takeShot, waitForHeading, waitForShotsLeft, waitForShutter
+  getShotsLeft, joinAsGuest, selectLook, submitJoinForm, takeShot, waitForHeading, waitForShotsLeft,
+  waitForShutter
 } from './support/guest-driver.js'
 import {
   abortRoute, fillEvent, leaveRouteUnanswered, listGuestNames, openInvitation, openLiveEvent, openWithRoute
